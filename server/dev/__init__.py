@@ -1,0 +1,1 @@
+"""Development tooling. The `ahi_viene` package imports nothing from here."""
