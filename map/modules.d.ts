@@ -1,0 +1,6 @@
+declare module '*.woff2' {
+  const dataUrl: string;
+  export default dataUrl;
+}
+
+declare module '*.css';

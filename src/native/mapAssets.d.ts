@@ -1,0 +1,9 @@
+declare module '*.html' {
+  const moduleId: number;
+  export default moduleId;
+}
+
+declare module '*.pmtiles' {
+  const moduleId: number;
+  export default moduleId;
+}
