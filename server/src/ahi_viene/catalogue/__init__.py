@@ -1,0 +1,1 @@
+"""Routes, stops and fares: their import, storage and publication."""

@@ -1,0 +1,1 @@
+"""Import of GTFS feeds, route maps and catalogue.toml into the catalogue."""

@@ -1,0 +1,1 @@
+"""Reader of GTFS Schedule feeds."""

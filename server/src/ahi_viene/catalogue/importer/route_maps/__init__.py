@@ -1,0 +1,1 @@
+"""Reader of route maps: KML, KMZ, GeoJSON and GeoPackage files."""
