@@ -14,7 +14,10 @@ from ahi_viene.database import Database
 from ahi_viene.settings import Settings
 from dev.clock import AdjustableClock
 from dev.context import create_dev_context
+from tests.catalogue_factory import load_catalogue
 from tests.support.databases import PostgresDatabases, SqliteDatabases
+from tests.support.network import ROUTES
+from tests.support.riders import Rider
 
 # 08:00 in Monterrey.
 START_TIME = datetime(2027, 1, 11, 14, 0, tzinfo=UTC)
@@ -68,3 +71,19 @@ def context(settings, database, clock):
 def client(context):
     with TestClient(create_app(context)) as client:
         yield client
+
+
+@pytest.fixture
+def routes(context):
+    load_catalogue(context.database, ROUTES)
+    context.catalogue.refresh()
+
+
+@pytest.fixture
+def rider(client, routes):
+    return Rider(client)
+
+
+@pytest.fixture
+def other_rider(client, routes):
+    return Rider(client, "Beto Treviño")

@@ -1,10 +1,18 @@
 """The operator's commands."""
 
+from pathlib import Path
+from typing import Annotated
+
 import typer
 
+from ahi_viene.backup import BackupError, create_backup
 from ahi_viene.catalogue.commands import run_export, run_import
-from ahi_viene.console import open_database
+from ahi_viene.clock import SystemClock
+from ahi_viene.console import exit_with_error, open_database, report_invalid_settings
+from ahi_viene.deletion.commands import commands as deletion_commands
+from ahi_viene.maintenance import run_maintenance
 from ahi_viene.migrations import upgrade_schema
+from ahi_viene.server import run_server
 
 app = typer.Typer(
     help="Operate the Ahí Viene server. Settings come from environment variables.",
@@ -14,11 +22,7 @@ app = typer.Typer(
 )
 app.command("import-catalogue")(run_import)
 app.command("export-catalogue")(run_export)
-
-
-@app.callback()
-def main() -> None:
-    pass
+app.add_typer(deletion_commands)
 
 
 @app.command("migrate")
@@ -27,3 +31,33 @@ def migrate_database() -> None:
     with open_database(require_schema=False) as database:
         upgrade_schema(database)
     typer.echo("The schema is up to date.", err=True)
+
+
+@app.command("serve")
+def serve_api(
+    port: Annotated[int, typer.Option(min=0, max=65535)] = 8000,
+    host: Annotated[str, typer.Option(help="The address to listen on.")] = "127.0.0.1",
+    workers: Annotated[int, typer.Option(min=1, help="The number of server processes.")] = 1,
+) -> None:
+    """Serve the API. Each process also runs maintenance."""
+    with open_database(), report_invalid_settings():
+        run_server(host, port, workers)
+
+
+@app.command("run-maintenance")
+def run_maintenance_once() -> None:
+    """Expire overdue trips, delete old data and carry out deletion requests."""
+    with open_database() as database:
+        run_maintenance(database, SystemClock())
+    typer.echo("Maintenance is done.", err=True)
+
+
+@app.command("backup")
+def back_up_database(file: Annotated[Path, typer.Argument(help="A new file.")]) -> None:
+    """Write a consistent copy of the database, also while the server is running."""
+    with open_database() as database:
+        try:
+            create_backup(database, file)
+        except BackupError as error:
+            exit_with_error(str(error))
+    typer.echo(f"Wrote {file}.", err=True)

@@ -28,7 +28,7 @@ class AppContext:
 
     def __post_init__(self) -> None:
         self.catalogue = CatalogueCache(self.database)
-        self.activity = ActivityCache(self.database, self.clock)
+        self.activity = ActivityCache(self.database, self.catalogue, self.clock)
         self.rate_limits = RateLimits(self.settings, self.clock)
 
 

@@ -86,3 +86,24 @@ class Shape:
         index = offsets_m.argmin()
         point = self.get_point_at(float(distances_along_m[index]))
         return Projection(point, float(offsets_m[index]))
+
+    def find_passes(self, lat: float, lon: float, max_offset_m: float) -> list[Projection]:
+        """Return the closest point of each pass of the shape within `max_offset_m`, in order.
+
+        A shape that uses a street twice has two passes there.
+        """
+        has_length = self._lengths_m > 0
+        offsets_m, distances_m = (
+            values[has_length] for values in self.project_on_segments(lat, lon)
+        )
+        # The offset has a local minimum where the shape stops approaching the position.
+        is_approaching = distances_m > self.vertex_distances_m[:-1][has_length]
+        is_receding = distances_m < self.vertex_distances_m[1:][has_length]
+        is_approaching[:1] = True
+        is_receding[:-1] |= ~is_approaching[1:]
+        is_receding[-1:] = True
+        indexes = np.flatnonzero(is_approaching & is_receding & (offsets_m <= max_offset_m))
+        return [
+            Projection(self.get_point_at(float(distances_m[index])), float(offsets_m[index]))
+            for index in indexes
+        ]

@@ -4,6 +4,7 @@ import math
 import threading
 from collections import Counter
 
+from anyio import CapacityLimiter
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -12,6 +13,7 @@ from ahi_viene.errors import ApiError
 from ahi_viene.settings import Settings
 
 WINDOW_SECONDS = 60
+PASSWORD_THREAD_COUNT = 4
 
 
 class RateLimiter:
@@ -46,6 +48,8 @@ class RateLimits:
         self.requests = RateLimiter(settings.requests_per_minute_per_address, clock)
         self.sign_ins = RateLimiter(settings.sign_ins_per_minute_per_address, clock)
         self.writes = RateLimiter(settings.writes_per_minute_per_session, clock)
+        # Password hashing has its own few threads, so that it cannot starve other requests.
+        self.password_threads = CapacityLimiter(PASSWORD_THREAD_COUNT)
 
 
 def get_client_address(scope: Scope) -> str:

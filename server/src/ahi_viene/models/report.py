@@ -28,7 +28,6 @@ class Report(OnShape, Base):
 
     user_id: Mapped[UserReference]
     id: Mapped[UUID]
-    vehicle_id: Mapped[str]
     type: Mapped[ReportType]
     crowding: Mapped[Crowding | None]
     created_at: Mapped[datetime] = mapped_column(index=True)

@@ -36,20 +36,19 @@ class SharedTrip(OnShape, Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UserReference] = mapped_column(index=True)
-    vehicle_id: Mapped[str]
     state: Mapped[TripState]
     started_at: Mapped[datetime]
     ended_at: Mapped[datetime | None]
     end_reason: Mapped[TripEndReason | None]
     points_earned: Mapped[int] = mapped_column(default=0)
 
-    # When the trip ends by itself unless a position on the route postpones it.
-    expires_at: Mapped[datetime]
     off_route_since: Mapped[datetime | None]
     # The last accepted position, and the last one close enough to the shape to move the marker.
     last_position_at: Mapped[datetime]
-    observed_at: Mapped[datetime | None]
-    speed_mps: Mapped[float | None]
+    observed_at: Mapped[datetime]
+    # The mean speed along the shape, stops included, and the time that the mean covers.
+    speed_mps: Mapped[float] = mapped_column(default=0)
+    speed_span_seconds: Mapped[float] = mapped_column(default=0)
     # Where and when the marker last completed a stretch of progress.
     progress_distance_m: Mapped[float]
     progress_at: Mapped[datetime]

@@ -1,0 +1,1 @@
+"""Simulated riders, who report and share trips through the public API."""

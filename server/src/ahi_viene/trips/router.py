@@ -1,0 +1,44 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from ahi_viene.auth.sessions import TokenHash
+from ahi_viene.context import Context
+from ahi_viene.trips import service
+from ahi_viene.trips.schemas import PositionRequest, Trip, TripStartRequest, TripStopRequest
+
+router = APIRouter(prefix="/trips", tags=["trips"])
+
+TripId = Annotated[UUID, Path(alias="id")]
+
+
+@router.post("", status_code=201)
+def start_trip(body: TripStartRequest, token_hash: TokenHash, context: Context) -> Trip:
+    """Start sharing a trip. If only the other direction is close, the trip takes that one.
+
+    Errors: 404 `route_not_found`; 409 `trip_already_active`; 422 `off_route`.
+    """
+    return service.start_trip(context, token_hash, body)
+
+
+@router.get("/{id}")
+def get_trip(trip_id: TripId, token_hash: TokenHash, context: Context) -> Trip:
+    """Return one of the rider's trips, until a day after its end. Errors: 404 `trip_not_found`."""
+    return service.get_trip(context, token_hash, trip_id)
+
+
+@router.post("/{id}/positions")
+def add_position(
+    trip_id: TripId, body: PositionRequest, token_hash: TokenHash, context: Context
+) -> Trip:
+    """Send a position, and get the trip in its present state. Errors: 404 `trip_not_found`."""
+    return service.add_position(context, token_hash, trip_id, body)
+
+
+@router.post("/{id}/stop")
+def stop_trip(
+    trip_id: TripId, token_hash: TokenHash, context: Context, body: TripStopRequest | None = None
+) -> Trip:
+    """End a trip and credit its points. Repeating the call has no effect."""
+    return service.stop_trip(context, token_hash, trip_id, body.elapsed_seconds if body else None)
