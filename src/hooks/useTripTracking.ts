@@ -1,0 +1,58 @@
+import { useCallback, useEffect } from 'react';
+
+import { useSessionStore } from '../stores/sessionStore';
+import { useTripStore } from '../stores/tripStore';
+import { useAdapters } from './useAdapters';
+import { useIsAppActive } from './useIsAppActive';
+import { useIsOffline } from './useIsOffline';
+import { useRefreshLocationPermission } from './useRiderLocation';
+import { useServices } from './useServices';
+
+/** Restores the trip at launch, in the foreground and on reconnection; keeps the screen awake. */
+export function useTripLifecycle(): void {
+  const { keepAwake } = useAdapters();
+  const { tripEngine } = useServices();
+  const isAppActive = useIsAppActive();
+  const isOffline = useIsOffline();
+  const userId = useSessionStore((state) => state.user?.id);
+  const isSharing = useTripStore((state) => state.session?.isPaused === false);
+
+  useEffect(() => {
+    if (isAppActive) void tripEngine.updateTracking();
+  }, [isAppActive, tripEngine]);
+
+  useEffect(() => {
+    if (isAppActive && !isOffline && userId !== undefined) void tripEngine.synchronize();
+  }, [isAppActive, isOffline, tripEngine, userId]);
+
+  useEffect(() => {
+    if (!isSharing || !isAppActive) return undefined;
+    // Android rejects both calls while it has no activity, when there is no screen to keep awake.
+    keepAwake.activate().catch(() => undefined);
+    return () => void keepAwake.deactivate().catch(() => undefined);
+  }, [isAppActive, isSharing, keepAwake]);
+}
+
+/** Each action prompts for its permission, or opens Settings when the system no longer does. */
+export function useTrackingActions(): {
+  resume: () => Promise<void>;
+  allowBackground: () => Promise<void>;
+} {
+  const { location } = useAdapters();
+  const { tripEngine } = useServices();
+  const refreshPermission = useRefreshLocationPermission();
+
+  const resume = useCallback(async () => {
+    const { status } = await location.requestForegroundPermission();
+    await Promise.all([tripEngine.resume(), refreshPermission()]);
+    if (status !== 'granted') await location.openSettings();
+  }, [location, refreshPermission, tripEngine]);
+
+  const allowBackground = useCallback(async () => {
+    if (!(await location.getBackgroundPermission()).canAskAgain) return location.openSettings();
+    await location.requestBackgroundPermission();
+    await tripEngine.updateTracking();
+  }, [location, tripEngine]);
+
+  return { resume, allowBackground };
+}
