@@ -2,12 +2,17 @@
 
 import dataclasses
 import re
-from typing import get_args
+from typing import Any, get_args
 
 from pydantic import TypeAdapter, ValidationError
 
 from ahi_viene.catalogue.content import CatalogueContent, create_content
-from ahi_viene.catalogue.importer.config import CONFIG_FILE_NAME, CatalogueConfig, merge_fares
+from ahi_viene.catalogue.importer.config import (
+    CONFIG_FILE_NAME,
+    CatalogueConfig,
+    RouteOverride,
+    merge_fares,
+)
 from ahi_viene.catalogue.importer.directions import build_direction
 from ahi_viene.catalogue.importer.draft import BRANCH_SEPARATOR, Draft, DraftRoute
 from ahi_viene.catalogue.importer.errors import CatalogueImportError
@@ -48,16 +53,18 @@ def build_content(
 
 
 def _apply_overrides(route: DraftRoute, config: CatalogueConfig) -> DraftRoute:
-    """A branch inherits the override of its main route; the most specific override wins."""
-    main_route_id = route.id.rpartition(BRANCH_SEPARATOR)[0]
-    for override in (
-        config.agencies.get(route.agency_id),
-        config.routes.get(main_route_id),
-        config.routes.get(route.id),
-    ):
-        if override is not None:
-            route = dataclasses.replace(route, **override.model_dump(exclude_none=True))
-    return route
+    """The most specific override wins. A branch keeps its own name and headsigns."""
+    main_route_override = config.routes.get(route.id.rpartition(BRANCH_SEPARATOR)[0])
+    own_override = config.routes.get(route.id, RouteOverride())
+    values: dict[str, Any] = {}
+    if agency_override := config.agencies.get(route.agency_id):
+        values |= agency_override.model_dump(exclude_none=True)
+    if main_route_override:
+        values |= main_route_override.model_dump(exclude_none=True, exclude={"name", "headsigns"})
+    values |= own_override.model_dump(exclude_none=True, exclude={"headsigns"})
+    for direction, headsign in zip(route.directions, own_override.headsigns, strict=False):
+        direction.headsign = headsign
+    return dataclasses.replace(route, **values)
 
 
 def _note_unmatched_overrides(draft: Draft, config: CatalogueConfig, log: ImportLog) -> None:

@@ -38,6 +38,7 @@ class AgencyOverride(_Section):
 class RouteOverride(AgencyOverride):
     code: str | None = None
     name: str | None = None
+    headsigns: list[str] = Field(default=[], max_length=2)
 
 
 class FareConfig(_Section):

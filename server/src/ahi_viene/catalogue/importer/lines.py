@@ -1,19 +1,26 @@
-"""Vectorised planar geometry for matching many stops against a line."""
+"""Vectorised geometry of lines and the many stops that are matched against them."""
 
 import math
 from collections.abc import Iterable
 from dataclasses import dataclass
 
 import numpy as np
+import shapely
 from numpy.typing import NDArray
 
 from ahi_viene.catalogue.schemas import Stop
-from ahi_viene.geometry import METRES_PER_DEGREE
+from ahi_viene.geometry import METRES_PER_DEGREE, Shape
 
 Coordinates = NDArray[np.float64]
 """Rows of (lat, lon) in degrees."""
 PlanarPoints = NDArray[np.float64]
 """Rows of (north, east) in metres."""
+
+POLYLINE_PRECISION = 5
+
+_SIMPLIFICATION_TOLERANCE_M = 0.9
+_MAX_ROUND_TRIP_GAP_RATIO = 0.05
+"""A line is a round trip when its ends are closer than this share of its length."""
 
 
 @dataclass(frozen=True)
@@ -48,6 +55,29 @@ def measure_terminal_gap_m(line: Coordinates, other_line: Coordinates) -> float:
 
 def remove_repeated_points(line: Coordinates) -> Coordinates:
     return np.delete(line, np.flatnonzero((line[1:] == line[:-1]).all(axis=1)), axis=0)
+
+
+def is_round_trip(line: Coordinates) -> bool:
+    return measure_distance_m(line[0], line[-1]) < Shape(line).length_m * _MAX_ROUND_TRIP_GAP_RATIO
+
+
+def simplify_line(line: Coordinates) -> Coordinates:
+    """Drop the vertices that add nothing, and round the others as the polyline will."""
+    scale = get_planar_scale(line)
+    simplified = shapely.simplify(
+        shapely.linestrings(line * scale), _SIMPLIFICATION_TOLERANCE_M, preserve_topology=False
+    )
+    vertices = shapely.get_coordinates(simplified) / scale
+    rounded = remove_repeated_points(vertices.round(POLYLINE_PRECISION))
+    return rounded if len(rounded) > 1 else rounded[[0, 0]]
+
+
+def slice_line(line: Coordinates, start_m: float, end_m: float) -> Coordinates:
+    """Return the part of `line` between two distances along it."""
+    shape = Shape(line)
+    start, end = shape.get_point_at(start_m), shape.get_point_at(end_m)
+    is_inside = (start_m < shape.vertex_distances_m) & (shape.vertex_distances_m < end_m)
+    return np.vstack([(start.lat, start.lon), line[is_inside], (end.lat, end.lon)])
 
 
 def project_onto_segments(points: PlanarPoints, line: PlanarPoints) -> SegmentProjections:

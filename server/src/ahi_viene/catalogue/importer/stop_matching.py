@@ -6,15 +6,17 @@ import numpy as np
 from numpy.typing import NDArray
 
 from ahi_viene.catalogue.importer.lines import Coordinates, get_planar_scale, project_onto_segments
+from ahi_viene.geometry import Shape
 
 
 @dataclass(frozen=True)
 class StopMatch:
-    """Each array has an element per stop."""
-
-    vertex_positions: NDArray[np.float64]
-    """Non-decreasing fractional vertex indexes: 2.5 is halfway along the third segment."""
+    line: Coordinates
+    line_length_m: float
+    distances_along_m: NDArray[np.float64]
+    """Each stop's distance along `line`; non-decreasing."""
     offsets_m: NDArray[np.float64]
+    """Each stop's distance from its position on `line`."""
     mean_cost_m: float
     """Mean offset plus mean backward movement: low when the line follows the stop order."""
 
@@ -26,9 +28,9 @@ def match_stops(stops: Coordinates, line: Coordinates) -> StopMatch:
     total offset over all ordered assignments by dynamic programming.
     """
     scale = get_planar_scale(line)
-    planar_line = line * scale
-    projections = project_onto_segments(stops * scale, planar_line)
-    segment_lengths_m = np.hypot(*np.diff(planar_line, axis=0).T)
+    projections = project_onto_segments(stops * scale, line * scale)
+    shape = Shape(line)
+    segment_lengths_m = np.diff(shape.vertex_distances_m)
     # backward_m[i, j]: how far stop i + 1 lies behind stop i when both are on segment j.
     backward_m = np.maximum(-np.diff(projections.fractions, axis=0), 0) * segment_lengths_m
 
@@ -46,11 +48,15 @@ def match_stops(stops: Coordinates, line: Coordinates) -> StopMatch:
         costs[index, segment] += backward_m[index, segment]
         segment = segments[index] = costs[index, : segment + 1].argmin()
 
-    stop_indexes = np.arange(len(stops))
+    chosen = (np.arange(len(stops)), segments)
+    distances_along_m = (
+        shape.vertex_distances_m[segments]
+        + projections.fractions[chosen] * segment_lengths_m[segments]
+    )
     return StopMatch(
-        vertex_positions=np.maximum.accumulate(
-            segments + projections.fractions[stop_indexes, segments]
-        ),
-        offsets_m=projections.offsets_m[stop_indexes, segments],
+        line=line,
+        line_length_m=shape.length_m,
+        distances_along_m=np.maximum.accumulate(distances_along_m),
+        offsets_m=projections.offsets_m[chosen],
         mean_cost_m=float(costs[-1].min()) / len(stops),
     )

@@ -48,7 +48,7 @@ def create_summary(
     notes = sorted(log.notes)
     routes = content.network.routes
     if unknown_fare_count := sum(route.fare_id is None for route in routes):
-        notes.append(f"{unknown_fare_count} of {len(routes)} routes have an unknown fare")
+        notes.append(f"routes with an unknown fare: {unknown_fare_count} of {len(routes)}")
     return ImportSummary(
         revision=content.revision,
         has_changes=previous is None or previous.revision != content.revision,

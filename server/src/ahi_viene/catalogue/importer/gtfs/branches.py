@@ -23,15 +23,13 @@ def split_into_branches(
         patterns,
         key=lambda pattern: (-len(pattern.stop_ids), pattern.stop_ids, pattern.direction_id or 0),
     )
-    by_direction: tuple[list[Pattern], list[Pattern]] = ([], [])
-    for pattern in ranked:
-        kept = by_direction[_get_direction_id(pattern, ranked[0])]
-        if not any(_is_subsequence(pattern.stop_ids, longer.stop_ids) for longer in kept):
-            kept.append(pattern)
-    if absorbed_count := len(ranked) - sum(map(len, by_direction)):
-        log.notes.append(f"route {route.id}: {absorbed_count} patterns absorbed by a longer one")
+    outbound, inbound = map(_absorb_contained, _separate_directions(ranked))
+    if absorbed_count := len(ranked) - len(outbound) - len(inbound):
+        log.notes.append(f"route {route.id}: patterns absorbed by a longer one: {absorbed_count}")
+    if outbound and inbound and len({pattern.direction_id for pattern in ranked}) == 1:
+        log.notes.append(f"route {route.id}: its two directions were inferred from its stops")
 
-    main_group, *branch_groups = groups = _pair_patterns(*by_direction)
+    main_group, *branch_groups = groups = _pair_patterns(outbound, inbound)
     if any(not pattern.direction.lines for group in groups for pattern in group):
         log.notes.append(f"route {route.id}: no shape; its stops are joined by straight lines")
     routes = [dataclasses.replace(route, directions=[pattern.direction for pattern in main_group])]
@@ -66,21 +64,37 @@ def _measure_return_gap_m(pattern: Pattern, other: Pattern) -> float:
     return measure_terminal_gap_m(_get_terminals(pattern), _get_terminals(other)[::-1])
 
 
-def _get_direction_id(pattern: Pattern, reference: Pattern) -> int:
-    """Return the feed's direction id, or infer one by comparing `pattern` with `reference`."""
-    if pattern.direction_id is not None:
-        return pattern.direction_id
+def _is_opposite(pattern: Pattern, reference: Pattern) -> bool:
+    """Compare the terminals and, where they are inconclusive, the order of the shared stops."""
+    same_gap_m = measure_terminal_gap_m(_get_terminals(pattern), _get_terminals(reference))
+    return_gap_m = _measure_return_gap_m(pattern, reference)
+    if min(same_gap_m, return_gap_m) < max(same_gap_m, return_gap_m) / 2:
+        return return_gap_m < same_gap_m
     reference_indexes = {stop_id: index for index, stop_id in enumerate(reference.stop_ids)}
     indexes = [reference_indexes[id_] for id_ in pattern.stop_ids if id_ in reference_indexes]
-    if len(indexes) > 1 and not _is_subsequence(pattern.stop_ids, reference.stop_ids):
-        backward_step_count = sum(end < start for start, end in itertools.pairwise(indexes))
-        is_opposite = backward_step_count > (len(indexes) - 1) / 2
-    elif len(indexes) > 1:
-        is_opposite = False
-    else:
-        same_gap_m = measure_terminal_gap_m(_get_terminals(pattern), _get_terminals(reference))
-        is_opposite = _measure_return_gap_m(pattern, reference) < same_gap_m
-    return (reference.direction_id or 0) ^ is_opposite
+    return sum(1 if end < start else -1 for start, end in itertools.pairwise(indexes)) > 0
+
+
+def _separate_directions(ranked: list[Pattern]) -> tuple[list[Pattern], list[Pattern]]:
+    """Use the feed's direction ids where they distinguish two directions, else infer them."""
+    reference = next((pattern for pattern in ranked if pattern.direction_id is not None), ranked[0])
+    has_both_directions = {0, 1} <= {pattern.direction_id for pattern in ranked}
+    directions: tuple[list[Pattern], list[Pattern]] = ([], [])
+    for pattern in ranked:
+        direction_id = pattern.direction_id
+        if direction_id is None or not has_both_directions:
+            is_opposite = pattern is not reference and _is_opposite(pattern, reference)
+            direction_id = (reference.direction_id or 0) ^ is_opposite
+        directions[direction_id].append(pattern)
+    return directions
+
+
+def _absorb_contained(ranked: list[Pattern]) -> list[Pattern]:
+    kept: list[Pattern] = []
+    for pattern in ranked:
+        if not any(_is_subsequence(pattern.stop_ids, longer.stop_ids) for longer in kept):
+            kept.append(pattern)
+    return kept
 
 
 def _pair_patterns(outbound: list[Pattern], inbound: list[Pattern]) -> list[list[Pattern]]:

@@ -33,10 +33,10 @@ def assign_fares(root: FeedPath, routes: dict[str, DraftRoute], log: ImportLog) 
     for currency, count in Counter(fare.currency for fare in fares.values()).items():
         if currency != _CURRENCY:
             log.skipped.append(
-                f"fare_attributes.txt: {count} fares in {currency}, not {_CURRENCY}; left unknown"
+                f"fare_attributes.txt: fares in {currency}, not {_CURRENCY}, left unknown: {count}"
             )
     if zone_fare_ids:
-        log.skipped.append(f"fare_rules.txt: {len(zone_fare_ids)} fares by zone; left unknown")
+        log.skipped.append(f"fare_rules.txt: fares by zone, left unknown: {len(zone_fare_ids)}")
 
     for route in routes.values():
         # A fare whose rules name no route is the default for the routes of its agency.

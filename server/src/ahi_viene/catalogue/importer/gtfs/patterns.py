@@ -51,9 +51,9 @@ def read_patterns(
         trip = trips[trip_id]
         grouped_trips[trip.route_id, trip.direction_id, stop_ids].append(trip)
     if unusable_count := len(trips) - len(trip_stop_ids):
-        log.skipped.append(f"trips.txt: {unusable_count} trips with fewer than two stops")
+        log.skipped.append(f"trips.txt: trips with fewer than two stops: {unusable_count}")
     if unused_count := len(stops.keys() - itertools.chain(*(key[2] for key in grouped_trips))):
-        log.skipped.append(f"stops.txt: {unused_count} stops or stations that no trip serves")
+        log.skipped.append(f"stops.txt: stops or stations that no trip serves: {unused_count}")
 
     patterns = defaultdict(list)
     for (route_id, direction_id, stop_ids), group in grouped_trips.items():
@@ -97,13 +97,7 @@ def _read_shapes(table: Table, log: ImportLog) -> dict[str, list[Coordinates]]:
         )
     shapes = {}
     for shape_id, shape_rows in rows.items():
-        label = f"shapes.txt: shape {shape_id}"
-        versions = order_by_sequence(shape_rows, label)
-        if len(versions) > 1:
-            log.notes.append(
-                f"{label} is listed {len(versions)} times with the same sequence numbers; "
-                "the version that fits the stops is used"
-            )
+        versions = order_by_sequence(shape_rows, f"shapes.txt: shape {shape_id}", log)
         shapes[shape_id] = [np.array(points) for points in versions if len(points) > 1]
     return shapes
 
@@ -146,13 +140,7 @@ def _read_stop_times(
 
     trip_stop_ids = {}
     for trip_id, trip_rows in rows.items():
-        label = f"stop_times.txt: trip {trip_id}"
-        versions = order_by_sequence(trip_rows, label)
-        if len(versions) > 1:
-            log.notes.append(
-                f"{label} is listed {len(versions)} times with the same sequence numbers; "
-                "the first of the longest versions is used"
-            )
+        versions = order_by_sequence(trip_rows, f"stop_times.txt: trip {trip_id}", log)
         longest_version = max(versions, key=len)
         stop_ids = tuple(stop_id for stop_id, _ in itertools.groupby(longest_version))
         if len(stop_ids) > 1:

@@ -7,7 +7,7 @@ import numpy as np
 from ahi_viene.catalogue.importer.lines import (
     Coordinates,
     get_planar_scale,
-    measure_distance_m,
+    is_round_trip,
     measure_terminal_gap_m,
 )
 from ahi_viene.catalogue.importer.log import ImportLog
@@ -15,9 +15,6 @@ from ahi_viene.catalogue.importer.route_maps.features import Feature
 from ahi_viene.geometry import Shape
 
 DIRECTION_WORD_PATTERN = re.compile(r"(?<![^\W_])(?:(ida)|vuelta|regreso)(?![^\W_])", re.IGNORECASE)
-
-_MAX_ROUND_TRIP_GAP_RATIO = 0.05
-"""A line is a round trip when its ends are closer than this share of its length."""
 
 
 def find_direction_label(line: Feature, name_attribute: str) -> int | None:
@@ -27,11 +24,6 @@ def find_direction_label(line: Feature, name_attribute: str) -> int | None:
         if len(labels) == 1:
             return labels.pop()
     return None
-
-
-def is_round_trip(line: Feature) -> bool:
-    gap_m = measure_distance_m(line.coordinates[0], line.coordinates[-1])
-    return gap_m < _measure_length_m(line) * _MAX_ROUND_TRIP_GAP_RATIO
 
 
 def derive_direction_lines(
@@ -45,7 +37,7 @@ def derive_direction_lines(
 
     first = used_lines[0].coordinates
     if len(used_lines) == 1:
-        if is_round_trip(used_lines[0]):
+        if is_round_trip(first):
             return _split_round_trip(first)
         log.notes.append(f"route {route_id}: it has one open line, so one direction")
         return [first]
@@ -63,9 +55,9 @@ def _select_lines(lines: list[Feature], name_attribute: str) -> list[Feature]:
     by_label = {find_direction_label(line, name_attribute): line for line in reversed(by_length)}
     if 0 in by_label and 1 in by_label:
         return [by_label[0], by_label[1]]
-    if is_round_trip(by_length[0]):
+    if is_round_trip(by_length[0].coordinates):
         return by_length[:1]
-    open_lines = [line for line in by_length if not is_round_trip(line)][:2]
+    open_lines = [line for line in by_length if not is_round_trip(line.coordinates)][:2]
     # Order by label, else by position, so that the order of the features has no effect.
     order_by_label = {0: 0, None: 1, 1: 2}
     return sorted(

@@ -7,10 +7,10 @@ from dataclasses import dataclass, field
 
 from ahi_viene.catalogue.importer.config import CONFIG_FILE_NAME, RouteMapsConfig
 from ahi_viene.catalogue.importer.errors import CatalogueImportError
+from ahi_viene.catalogue.importer.lines import is_round_trip
 from ahi_viene.catalogue.importer.route_maps.direction_lines import (
     DIRECTION_WORD_PATTERN,
     find_direction_label,
-    is_round_trip,
 )
 from ahi_viene.catalogue.importer.route_maps.features import Feature, MapFile
 
@@ -105,7 +105,8 @@ def _is_one_route(lines: list[Feature], config: RouteMapsConfig) -> bool:
     labels = [find_direction_label(line, config.route_name) for line in lines]
     if labels.count(None) < len(labels):
         return min(labels.count(0), labels.count(1)) <= 1
-    return len(lines) <= _MAX_UNNAMED_LINE_COUNT and sum(map(is_round_trip, lines)) <= 1
+    round_trip_count = sum(is_round_trip(line.coordinates) for line in lines)
+    return len(lines) <= _MAX_UNNAMED_LINE_COUNT and round_trip_count <= 1
 
 
 def _create_slug(title: str) -> str:

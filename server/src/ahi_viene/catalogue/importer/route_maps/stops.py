@@ -27,20 +27,22 @@ class StopRegistry:
                 name = f"Parada {name}".strip() if name.isdigit() or not name else name
                 self._stops[stop_id] = Stop(id=stop_id, name=name, lat=lat, lon=lon)
 
-    def list_map_stops(self, points: list[Feature], max_offset_m: float) -> list[MapStop]:
+    def list_map_stops(self, points: list[Feature], *, is_owned: bool) -> list[MapStop]:
         """Return the distinct stops of `points`, ordered by id."""
         descriptions = sorted(map(self._describe_point, points))
         names_by_id = {stop_id: name for stop_id, name, _, _ in descriptions}
         return [
-            MapStop(self._stops[stop_id], parse_heading(name), max_offset_m)
+            MapStop(self._stops[stop_id], parse_heading(name), is_owned)
             for stop_id, name in names_by_id.items()
         ]
 
-    def get_terminal(self, name: str, lat: float, lon: float) -> Stop:
-        """Return the stop at this end of a line, creating it with `name` if there is none."""
+    def get_stop_at(self, lat: float, lon: float, default_name: str) -> Stop:
+        """Return the stop at this position, creating it if there is none."""
         lat, lon = round(lat, _COORDINATE_DECIMALS), round(lon, _COORDINATE_DECIMALS)
         stop_id = _create_position_id(lat, lon)
-        return self._stops.setdefault(stop_id, Stop(id=stop_id, name=name, lat=lat, lon=lon))
+        return self._stops.setdefault(
+            stop_id, Stop(id=stop_id, name=default_name, lat=lat, lon=lon)
+        )
 
     def _describe_point(self, point: Feature) -> tuple[str, str, float, float]:
         """Return the id, published name, latitude and longitude of `point`."""
