@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import type { LatestActivityState } from '../../hooks/useActivity';
+import { useFavouriteActions } from '../../hooks/useFavourites';
+import { createStylesHook } from '../../hooks/useTheme';
+import type { Route } from '../../models/api';
+import type { SavedRoute } from '../../models/favourites';
+import { getRouteLabel } from '../../services/favourites/favourites';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { ActivityAge } from '../route/ActivityAge';
+import { RouteRow } from '../route/RouteRow';
+import { RemovableRow } from './RemovableRow';
+
+interface FavouriteRowProps {
+  route: Route;
+  activity: LatestActivityState;
+  isEditing: boolean;
+}
+
+export function FavouriteRow({ route, activity, isEditing }: FavouriteRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { removeFavourite } = useFavouriteActions();
+  const removeRoute = () => removeFavourite(route.id);
+  const headsigns = route.directions.map(({ headsign }) => headsign).reverse();
+  return (
+    <RemovableRow label={getRouteLabel(route)} hasRemoveButton={isEditing} onRemove={removeRoute}>
+      <RouteRow
+        route={route}
+        detail={`${t(`common.mode.${route.mode}`)} · ${headsigns.join(' – ')}`}
+        detailLineCount={2}
+        trailing={isEditing ? undefined : <ActivityAge routeId={route.id} activity={activity} />}
+        accessibilityActions={[{ name: 'remove', label: t('favourites.remove') }]}
+        onAccessibilityAction={removeRoute}
+        onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
+      />
+    </RemovableRow>
+  );
+}
+
+export function RetiredFavouriteRow({ savedRoute }: { savedRoute: SavedRoute }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { removeFavourite } = useFavouriteActions();
+  const label = savedRoute.label ?? t('favourites.unknownRoute');
+  return (
+    <RemovableRow
+      label={label}
+      hasRemoveButton
+      onRemove={() => removeFavourite(savedRoute.routeId)}
+    >
+      <View accessible style={styles.retiredRow}>
+        <View style={styles.retiredBadge}>
+          <Icon name="ban" size={16} color="textSecondary" />
+        </View>
+        <View style={styles.retiredText}>
+          <AppText variant="detailStrong" color="textSecondary" numberOfLines={2}>
+            {label}
+          </AppText>
+          <AppText variant="detail" color="warning">
+            {t('favourites.retired')}
+          </AppText>
+        </View>
+      </View>
+    </RemovableRow>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  retiredRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.inset,
+    minHeight: 60,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  retiredBadge: {
+    width: 44,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.badge,
+    backgroundColor: colors.fill,
+  },
+  retiredText: { flex: 1 },
+}));

@@ -1,0 +1,27 @@
+export const routeDetail = {
+  stops: 'Stops',
+  stations: 'Stations',
+  stopCount_one: '{{count}} stop',
+  stopCount_other: '{{count}} stops',
+  stationCount_one: '{{count}} station',
+  stationCount_other: '{{count}} stations',
+  yourStop: 'Your stop',
+  yourStation: 'Your station',
+  estimate: '{{range}} (estimate)',
+  chooseStopHint: 'Makes it your stop',
+  scrollToStopHint: 'Scrolls to your stop',
+  seeOnMap: 'See on the map',
+  source: 'Source: {{source}}',
+  fare: {
+    validFrom: 'Fare in effect since {{month}}',
+    transferFree: 'Free when you transfer.',
+    transferFreeFrom: 'Free when you transfer from {{modes}}.',
+    transferDiscount: '{{percent}}% off when you transfer.',
+    otherTransferDiscount: '{{percent}}% off from other routes.',
+  },
+  feed: {
+    title: 'Recent reports',
+    showMore_one: 'Show {{count}} more',
+    showMore_other: 'Show {{count}} more',
+  },
+};

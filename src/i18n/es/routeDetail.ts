@@ -1,0 +1,27 @@
+export const routeDetail = {
+  stops: 'Paradas',
+  stations: 'Estaciones',
+  stopCount_one: '{{count}} parada',
+  stopCount_other: '{{count}} paradas',
+  stationCount_one: '{{count}} estación',
+  stationCount_other: '{{count}} estaciones',
+  yourStop: 'Tu parada',
+  yourStation: 'Tu estación',
+  estimate: '{{range}} (estimado)',
+  chooseStopHint: 'La elige como tu parada',
+  scrollToStopHint: 'Baja hasta tu parada',
+  seeOnMap: 'Ver en el mapa',
+  source: 'Fuente: {{source}}',
+  fare: {
+    validFrom: 'Tarifa vigente desde {{month}}',
+    transferFree: 'Gratis al transbordar.',
+    transferFreeFrom: 'Gratis al transbordar desde {{modes}}.',
+    transferDiscount: '{{percent}}% de descuento al transbordar.',
+    otherTransferDiscount: '{{percent}}% de descuento desde otras rutas.',
+  },
+  feed: {
+    title: 'Reportes recientes',
+    showMore_one: 'Ver {{count}} más',
+    showMore_other: 'Ver {{count}} más',
+  },
+};
