@@ -16,6 +16,7 @@ from dev.clock import AdjustableClock
 from dev.context import create_dev_context
 from tests.catalogue_factory import load_catalogue
 from tests.support.databases import PostgresDatabases, SqliteDatabases
+from tests.support.google import KeyServer
 from tests.support.network import ROUTES
 from tests.support.riders import Rider
 
@@ -87,3 +88,9 @@ def rider(client, routes):
 @pytest.fixture
 def other_rider(client, routes):
     return Rider(client, "Beto Treviño")
+
+
+@pytest.fixture
+def key_server():
+    with closing(KeyServer()) as server:
+        yield server

@@ -70,7 +70,9 @@ class CertificateChain:
 
     def sign_payload(self, payload):
         x5c = [base64.b64encode(certificate).decode() for certificate in self._certificates]
-        return jwt.encode(payload, self.leaf_key, "ES256", headers={"x5c": x5c})
+        return jwt.encode(
+            payload, jwt.Key.load(self.leaf_key, "ES256"), "ES256", headers={"x5c": x5c}
+        )
 
 
 class MockAppStore:

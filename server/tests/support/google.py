@@ -29,7 +29,8 @@ def create_id_token(*, key=SIGNING_KEY, key_id=KEY_ID, algorithm="RS256", **over
         "exp": now + 3600,
     } | overrides
     present_claims = {name: value for name, value in claims.items() if value is not None}
-    return jwt.encode(present_claims, key, algorithm, headers={"kid": key_id})
+    signing_key = key and jwt.Key.load(key, algorithm)
+    return jwt.encode(present_claims, signing_key, algorithm, headers={"kid": key_id})
 
 
 class KeyServer(HTTPServer):
