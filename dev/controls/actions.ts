@@ -31,7 +31,10 @@ async function joinSelectedRoute({ location }: Fakes, isRiding: boolean): Promis
   const { lat, lon } = getPositionAt(shape, distanceAlongM);
   location.setPosition({ lat, lon });
   if (isRiding) {
-    location.ride(sliceShape(shape, distanceAlongM, shape.lengthM), TYPICAL_SPEED_MPS[route.mode] * 2);
+    location.ride(
+      sliceShape(shape, distanceAlongM, shape.lengthM),
+      TYPICAL_SPEED_MPS[route.mode] * 2,
+    );
   }
 }
 

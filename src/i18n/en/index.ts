@@ -15,4 +15,20 @@ import { transitMap } from './transitMap';
 import { trip } from './trip';
 import type { es } from '../es';
 
-export const en: typeof es = { auth, common, deletion, favourites, google, map, nearby, plan, premium, profile, report, routeDetail, search, transitMap, trip };
+export const en: typeof es = {
+  auth,
+  common,
+  deletion,
+  favourites,
+  google,
+  map,
+  nearby,
+  plan,
+  premium,
+  profile,
+  report,
+  routeDetail,
+  search,
+  transitMap,
+  trip,
+};

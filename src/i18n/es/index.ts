@@ -14,4 +14,20 @@ import { search } from './search';
 import { transitMap } from './transitMap';
 import { trip } from './trip';
 
-export const es = { auth, common, deletion, favourites, google, map, nearby, plan, premium, profile, report, routeDetail, search, transitMap, trip };
+export const es = {
+  auth,
+  common,
+  deletion,
+  favourites,
+  google,
+  map,
+  nearby,
+  plan,
+  premium,
+  profile,
+  report,
+  routeDetail,
+  search,
+  transitMap,
+  trip,
+};

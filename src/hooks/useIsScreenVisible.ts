@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { useIsAppActive } from './useIsAppActive';
+
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  return isFocused && isAppActive;
+}

@@ -1,0 +1,35 @@
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type AuthSession = Schemas['AuthSession'];
+export type Catalogue = Schemas['Catalogue'];
+export type Contribution = Schemas['Contribution'];
+export type ContributionPage = Schemas['ContributionPage'];
+export type Crowding = Schemas['Crowding'];
+export type ErrorBody = Schemas['ErrorBody'];
+export type Fare = Schemas['Fare'];
+export type FavouriteList = Schemas['FavouriteList'];
+export type FeedReport = Schemas['FeedReport'];
+export type LatestActivity = Schemas['LatestActivity'];
+export type LoginRequest = Schemas['LoginRequest'];
+export type Network = Schemas['Network'];
+export type PaymentMethod = Schemas['PaymentMethod'];
+export type PositionRequest = Schemas['PositionRequest'];
+export type PurchaseRequest = Schemas['PurchaseRequest'];
+export type PushTokenRequest = Schemas['PushTokenRequest'];
+export type RegisterRequest = Schemas['RegisterRequest'];
+export type ReportRequest = Schemas['ReportRequest'];
+export type ReportResult = Schemas['ReportResult'];
+export type ReportType = Schemas['ReportType'];
+export type Route = Schemas['Route'];
+export type RouteActivity = Schemas['RouteActivity'];
+export type RouteDirection = Schemas['RouteDirection'];
+export type Stop = Schemas['Stop'];
+export type Trip = Schemas['Trip'];
+export type User = Schemas['User'];
+export type Vehicle = Schemas['Vehicle'];
+export type TripRequest = Schemas['TripStartRequest'];
+export type TransitMode = Schemas['TransportMode'];
+export type DirectionId = RouteDirection['directionId'];
+export type VehicleType = Vehicle['type'];
