@@ -1,0 +1,76 @@
+export const map = {
+  searchPrompt: 'Which route are you waiting for?',
+  searchAnother: 'Search another route',
+  recenter: 'Centre the map',
+  locationPrompt:
+    'With your location we can tell you which routes pass nearby and how far off they are.',
+  enableLocation: 'Use my location',
+  suggestions: {
+    favourite: 'Your favourites',
+    recent: 'Recent',
+    liveNearby: 'With reports near you',
+    nearby: 'Near you',
+    metro: 'Metro',
+  },
+  distanceAway: '{{distance}} away',
+  unknownRoute: 'That route is no longer available.',
+
+  closeRoute: 'Close route',
+  switchDirection: 'Switch direction',
+  fare: 'Fare: {{fare}}',
+  routeDetail: 'Stops, fare and reports',
+  shareTrip: 'Share my trip',
+  shareOfferTitle: 'Have a good ride!',
+  shareOfferMessage:
+    'Share it, and riders who are waiting see it coming while you earn 1 point a minute.',
+  dismissShareOffer: 'Not now',
+
+  stopsAway_one: '{{count}} stop away',
+  stopsAway_other: '{{count}} stops away',
+  stationsAway_one: '{{count}} station away',
+  stationsAway_other: '{{count}} stations away',
+  estimateAt: 'Estimate for {{stop}}',
+  following: 'Next: {{time}}',
+  live: 'Live',
+  onBoard: '{{count}} on board',
+  observation: { saw_pass: 'Seen', boarded: 'Boarded', trip: 'Last signal' },
+  ownVehicle: { bus: 'Your bus', transmetro: 'Your Transmetro', metro: 'Your train' },
+  nearStop: 'Near {{stop}}',
+  passed: 'Already passed',
+  mayHavePassed: 'It may have passed',
+
+  loading: 'Looking for reports…',
+  pollFailed: "We couldn't load the reports.",
+  offlineTitle: 'No live reports for now',
+  offlineDetail: 'They resume when the signal is back.',
+  empty: 'No recent reports on this route. Be the first.',
+  emptyDirection: 'No reports in this direction',
+  oppositeCount_one: 'There is {{count}} going the other way.',
+  oppositeCount_other: 'There are {{count}} going the other way.',
+  yourStop: 'Your stop: {{stop}}',
+  vehicleCount_one: '{{count}} vehicle on its way',
+  vehicleCount_other: '{{count}} vehicles on their way',
+  pickStop: 'Tap your stop to see how long it will take.',
+  lastSeen: 'Last reported {{age}}, near {{stop}}',
+  noneIncoming: 'Nobody has reported the next one',
+  lastPassed: 'The last one has passed; it was {{distance}} ahead.',
+
+  explanationTitle: {
+    saw_pass: 'Someone saw it pass',
+    boarded: 'Someone boarded',
+    trip: 'Shared trip',
+  },
+  reportExplanation:
+    'It was heading to {{headsign}}. The marker stays where it was reported and goes after {{minutes}} minutes; the vehicle is further on by now.',
+  tripExplanation:
+    'It is heading to {{headsign}}. Someone on board is sharing their trip anonymously, so the marker moves with the vehicle.',
+
+  alert: {
+    enable: "Tell me when it's close",
+    disable: 'Turn the alert off',
+    enabled: "We'll tell you when it's {{count}} stops away. Keep the app open.",
+    channel: 'Arrival alerts',
+    title: 'Here comes your {{code}}!',
+    body: "It's within {{count}} stops of {{stop}}.",
+  },
+};
