@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import type { ConfigContext } from 'expo/config';
 
+import spanishLocale from './assets/locales/es.json';
+
 function assertHttpsApiUrl(): void {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   if (URL.parse(apiUrl)?.protocol !== 'https:') {
@@ -25,7 +27,7 @@ function assertCityAssets(projectRoot: string): void {
   }
 }
 
-/** Returns app.json unchanged, after checking the settings of a release build. */
+/** Completes app.json, and checks the settings of a release build. */
 export default function getAppConfig({
   config,
   projectRoot,
@@ -34,5 +36,10 @@ export default function getAppConfig({
     assertHttpsApiUrl();
     assertCityAssets(projectRoot);
   }
-  return config;
+  return {
+    ...config,
+    // iOS shows the Spanish permission texts in a language that the app does not have.
+    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...spanishLocale.ios } },
+    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
+  };
 }
