@@ -52,6 +52,8 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         host=host,
         port=port,
         workers=worker_count,
+        # On a busy machine a worker needs more than the default 5 s to import the application.
+        timeout_worker_healthcheck=60,
         forwarded_allow_ips=settings.trusted_proxies,
         **UVICORN_OPTIONS,
     )

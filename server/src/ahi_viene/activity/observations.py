@@ -4,9 +4,10 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import Row, Select, exists, or_, select
 from sqlalchemy.orm import Session
 
 from ahi_viene import rules
@@ -59,41 +60,26 @@ def load_observations(
 
 
 def _load_trips(session: Session, now: datetime, route_id: str | None) -> Iterator[Observation]:
-    query = (
-        select(
-            SharedTrip.user_id,
-            SharedTrip.vehicle_id,
-            SharedTrip.route_id,
-            SharedTrip.direction_id,
-            SharedTrip.lat,
-            SharedTrip.lon,
-            SharedTrip.distance_along_m,
-            SharedTrip.bearing,
-            SharedTrip.started_at,
-            SharedTrip.observed_at,
-            SharedTrip.progress_at,
-            SharedTrip.speed_mps,
-            SharedTrip.speed_span_seconds,
-            User.premium_until,
-        )
-        .join(User)
-        .where(SharedTrip.state == TripState.ACTIVE, User.deletion_requested_at.is_(None))
+    query = _select_observations(SharedTrip, route_id).where(SharedTrip.state == TripState.ACTIVE)
+    query = query.add_columns(
+        SharedTrip.started_at.label("created_at"),
+        SharedTrip.observed_at,
+        SharedTrip.progress_at,
+        SharedTrip.speed_mps,
+        SharedTrip.speed_span_seconds,
+        User.premium_until,
     )
-    if route_id is not None:
-        query = query.where(SharedTrip.route_id == route_id)
     for row in session.execute(query).all():
-        *placement, started_at, observed_at, progress_at, speed_mps, span, premium_until = row
-        yield Observation(
-            ContributionType.TRIP,
-            *placement,
-            created_at=started_at,
-            observed_at=observed_at,
-            expires_at=min(
-                observed_at + LIFETIME, progress_at + MAX_STALL, started_at + MAX_TRIP_DURATION
-            ),
-            speed_mps=speed_mps if span >= MIN_SPEED_SPAN_SECONDS else None,
-            is_premium=premium_until is not None and premium_until > now,
+        expires_at = min(
+            row.observed_at + LIFETIME,
+            row.progress_at + MAX_STALL,
+            row.created_at + MAX_TRIP_DURATION,
         )
+        trip = _create_observation(row, ContributionType.TRIP, row.observed_at, expires_at)
+        if row.speed_span_seconds >= MIN_SPEED_SPAN_SECONDS:
+            trip.speed_mps = row.speed_mps
+        trip.is_premium = row.premium_until is not None and row.premium_until > now
+        yield trip
 
 
 def _load_reports(session: Session, now: datetime, route_id: str | None) -> Iterator[Observation]:
@@ -104,33 +90,51 @@ def _load_reports(session: Session, now: datetime, route_id: str | None) -> Iter
         or_(SharedTrip.ended_at.is_(None), SharedTrip.ended_at > Report.created_at),
     )
     query = (
-        select(
-            Report.user_id,
-            Report.vehicle_id,
-            Report.route_id,
-            Report.direction_id,
-            Report.lat,
-            Report.lon,
-            Report.distance_along_m,
-            Report.bearing,
-            Report.type,
-            Report.created_at,
-            Report.crowding,
-            has_trip,
-        )
-        .join(User)
-        .where(Report.created_at > now - LIFETIME, User.deletion_requested_at.is_(None))
+        _select_observations(Report, route_id)
+        .add_columns(Report.type, Report.created_at, Report.crowding, has_trip.label("has_trip"))
+        .where(Report.created_at > now - LIFETIME)
         .order_by(Report.created_at.desc())
     )
+    for row in session.execute(query).all():
+        expires_at = row.created_at + LIFETIME
+        report = _create_observation(row, ContributionType(row.type), row.created_at, expires_at)
+        report.crowding = row.crowding
+        report.is_replaced_by_trip = row.has_trip and row.type is ReportType.BOARDED
+        yield report
+
+
+def _select_observations(
+    model: type[Report] | type[SharedTrip], route_id: str | None
+) -> Select[*tuple[Any, ...]]:
+    query = select(
+        model.user_id,
+        model.vehicle_id,
+        model.route_id,
+        model.direction_id,
+        model.lat,
+        model.lon,
+        model.distance_along_m,
+        model.bearing,
+    ).join(User)
     if route_id is not None:
-        query = query.where(Report.route_id == route_id)
-    for *placement, report_type, created_at, crowding, is_sharing in session.execute(query).all():
-        yield Observation(
-            ContributionType(report_type),
-            *placement,
-            created_at=created_at,
-            observed_at=created_at,
-            expires_at=created_at + LIFETIME,
-            crowding=crowding,
-            is_replaced_by_trip=is_sharing and report_type is ReportType.BOARDED,
-        )
+        query = query.where(model.route_id == route_id)
+    return query.where(User.deletion_requested_at.is_(None))
+
+
+def _create_observation(
+    row: Row[*tuple[Any, ...]], kind: ContributionType, observed_at: datetime, expires_at: datetime
+) -> Observation:
+    return Observation(
+        type=kind,
+        user_id=row.user_id,
+        vehicle_id=row.vehicle_id,
+        route_id=row.route_id,
+        direction_id=row.direction_id,
+        lat=row.lat,
+        lon=row.lon,
+        distance_along_m=row.distance_along_m,
+        bearing=row.bearing,
+        created_at=row.created_at,
+        observed_at=observed_at,
+        expires_at=expires_at,
+    )

@@ -30,7 +30,7 @@ def apply_daily_cap(session: Session, user: User, amount: int, instant: datetime
 
 
 def credit_points(session: Session, user: User, event: PointEvent) -> int:
-    """Store `event` for a locked `user`, reduced to what the daily cap leaves; return its amount."""
+    """Store `event` for a locked `user`, reduced by the daily cap, and return its amount."""
     event.user_id = user.id
     event.amount = apply_daily_cap(session, user, event.amount, event.created_at)
     user.points += event.amount
