@@ -14,8 +14,8 @@ _COMPASS_VECTORS = {
 _COMPASS_WORD = "|".join(_COMPASS_VECTORS)
 # The published names sometimes omit the space before the heading: "Ruiz CortinesPTE - OTE".
 _HEADING_PATTERN = re.compile(
-    rf"(?:\b|(?<=[a-záéíóú])(?=[A-Z]))"
-    rf"(?i:\(?({_COMPASS_WORD})\.?\s*[-\u2013]\s*({_COMPASS_WORD})\b\.?\)?)"
+    rf"(?:\(|\b|(?<=[a-záéíóú])(?=[A-Z]))"
+    rf"(?i:({_COMPASS_WORD})\.?\s*[-\u2013]\s*({_COMPASS_WORD})\b\.?\)?)"
     rf"(?=\s*(?:[·/,(-]|$))"
 )
 

@@ -36,6 +36,8 @@ def read_feed(root: FeedPath, log: ImportLog) -> Draft:
         fares=assign_fares(root, routes, log),
     )
     patterns_by_route_id = read_patterns(root, routes.keys(), log)
+    if not patterns_by_route_id:
+        raise CatalogueImportError("stop_times.txt: no trip has two or more stops")
     for route_id, route in sorted(routes.items()):
         if patterns := patterns_by_route_id.get(route_id):
             draft.routes += split_into_branches(route, patterns, log)
@@ -48,7 +50,7 @@ def _read_publisher(root: FeedPath, log: ImportLog) -> str:
     table = Table(root / "feed_info.txt", log)
     if not table.exists():
         return ""
-    return next((row[0] for row in table.read_rows(["feed_publisher_name"], ["feed_lang"])), "")
+    return next((row[0] for row in table.read_rows(["feed_publisher_name"])), "")
 
 
 def _read_routes(table: Table, default_agency_id: str, log: ImportLog) -> dict[str, DraftRoute]:
@@ -63,7 +65,7 @@ def _read_routes(table: Table, default_agency_id: str, log: ImportLog) -> dict[s
             log.notes.append(f"route {route_id}: route_color {color!r} is not RRGGBB; ignored")
         route = DraftRoute(
             id=route_id,
-            code=code,
+            code=" ".join(code.split()),
             name=" ".join(name.split()),
             mode=_get_mode(route_id, table.parse_integer("route_type", route_type), log),
             agency_id=agency_id or default_agency_id,

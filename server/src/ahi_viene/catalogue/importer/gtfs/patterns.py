@@ -16,7 +16,6 @@ from ahi_viene.catalogue.importer.log import ImportLog
 from ahi_viene.catalogue.importer.stop_names import remove_heading
 from ahi_viene.catalogue.schemas import Stop
 
-_DIRECTION_IDS = {"": None, "0": 0, "1": 1}
 _LOCATION_TYPES_WITHOUT_BOARDING = ("2", "3", "4")
 _NO_SERVICE = "1"
 
@@ -106,16 +105,17 @@ def _read_trips(
     table: Table, route_ids: Collection[str], shape_ids: Collection[str]
 ) -> dict[str, _Trip]:
     trips: dict[str, _Trip] = {}
-    for trip_id, route_id, direction_id, shape_id, headsign in table.read_rows(
+    for trip_id, route_id, direction, shape_id, headsign in table.read_rows(
         ["trip_id", "route_id"], ["direction_id", "shape_id", "trip_headsign"]
     ):
         if route_id not in route_ids:
             raise table.create_error(f"route_id {route_id!r} is not in routes.txt")
         if shape_id and shape_id not in shape_ids:
             raise table.create_error(f"shape_id {shape_id!r} is not in shapes.txt")
-        if direction_id not in _DIRECTION_IDS:
-            raise table.create_error(f"direction_id {direction_id!r} is not 0, 1 or empty")
-        trip = _Trip(route_id, _DIRECTION_IDS[direction_id], shape_id, remove_heading(headsign))
+        direction_id = table.parse_integer("direction_id", direction) if direction else None
+        if direction_id not in (0, 1, None):
+            raise table.create_error(f"direction_id {direction!r} is not 0, 1 or empty")
+        trip = _Trip(route_id, direction_id, shape_id, remove_heading(headsign))
         table.add_unique(trips, "trip_id", trip_id, trip)
     return trips
 

@@ -20,14 +20,13 @@ def order_by_sequence(
     some list two versions of a shape or trip under one id, one after the other.
     """
     values_by_sequence = dict(rows)
-    if len(values_by_sequence) < len(rows):
-        rows = list(dict.fromkeys(rows))
-    if len(values_by_sequence) == len(rows):
+    distinct_count = len(values_by_sequence)
+    if distinct_count == len(rows) or distinct_count == len(set(rows)):
         return [[values_by_sequence[sequence] for sequence in sorted(values_by_sequence)]]
 
     is_sorted = all(start[0] <= end[0] for start, end in itertools.pairwise(rows))
     # Sorting a file that lists two versions interleaves them, and repeats every number.
-    if is_sorted and len(values_by_sequence) > len(rows) * _MIN_DISTINCT_SHARE:
+    if is_sorted and distinct_count > len(rows) * _MIN_DISTINCT_SHARE:
         log.notes.append(f"{label} repeats sequence numbers; the order of its rows is used")
         return [[value for _, value in rows]]
 

@@ -2,12 +2,13 @@
 
 import csv
 import itertools
+import unicodedata
 import zipfile
 from collections.abc import Iterator, Sequence
-from operator import itemgetter
 from pathlib import Path
 from typing import IO, TypeVar
 
+from ahi_viene.catalogue.importer.columns import normalise_column_name
 from ahi_viene.catalogue.importer.coordinates import describe_invalid_position, is_valid_position
 from ahi_viene.catalogue.importer.errors import CatalogueImportError
 from ahi_viene.catalogue.importer.log import ImportLog
@@ -18,10 +19,6 @@ Record = TypeVar("Record")
 _DELIMITERS = ",;\t"
 _MAX_HEADER_ROW = 10
 _PROGRESS_ROW_INTERVAL = 250_000
-
-
-def normalise_column_name(name: str) -> str:
-    return "_".join(name.lower().split())
 
 
 class Table:
@@ -37,19 +34,23 @@ class Table:
 
     def read_rows(
         self, required: Sequence[str], optional: Sequence[str] = ()
-    ) -> Iterator[Sequence[str]]:
+    ) -> Iterator[list[str]]:
         """Yield the trimmed values of the named columns; an absent optional column is empty."""
         self._log.report_progress(f"Reading {self._path.name}")
         try:
             with self._path.open("r", encoding="utf-8-sig", newline="") as file:
                 yield from self._parse_rows(file, required, optional)
+        except OSError as error:
+            raise CatalogueImportError(f"{self._path.name}: cannot read it: {error}") from error
         except UnicodeDecodeError as error:
             raise CatalogueImportError(
                 f"{self._path.name}: not UTF-8 text; save it as CSV UTF-8"
             ) from error
         except csv.Error as error:
             self._row_number += 1
-            raise self.create_error(f"invalid CSV ({error}); check its quotes") from error
+            raise self.create_error(
+                f"invalid CSV: {error}; check its quotes and encoding"
+            ) from error
 
     def create_error(self, cause: str) -> CatalogueImportError:
         return CatalogueImportError(f"{self.format_location()}: {cause}")
@@ -66,7 +67,7 @@ class Table:
 
     def parse_integer(self, column: str, value: str) -> int:
         try:
-            return int(value)
+            return int(value.removesuffix(".0"))
         except ValueError:
             raise self.create_error(f"{column} {value!r} is not an integer") from None
 
@@ -83,15 +84,14 @@ class Table:
 
     def _parse_rows(
         self, file: IO[str], required: Sequence[str], optional: Sequence[str]
-    ) -> Iterator[Sequence[str]]:
+    ) -> Iterator[list[str]]:
         header, delimiter = self._read_header(file, required, optional)
         column_count = len(header)
         # An absent column reads the empty value that is appended to each row.
-        select_values = itemgetter(
-            *(header.index(name) if name in header else -1 for name in (*required, *optional))
-        )
-        rows = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
-        for self._row_number, row in enumerate(rows, start=self._row_number + 1):  # noqa: B020
+        indexes = [header.index(name) if name in header else -1 for name in (*required, *optional)]
+        lines = map(self._normalise_line, file)
+        for row in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
+            self._row_number += 1
             if self._row_number % _PROGRESS_ROW_INTERVAL == 0:
                 self._log.report_progress(f"Reading {self.format_location()}")
             if len(row) != column_count:
@@ -102,15 +102,21 @@ class Table:
                     )
                 row.extend([""] * (column_count - len(row)))
             row.append("")
-            values = [value.strip() for value in select_values(row)]
+            values = [row[index].strip() for index in indexes]
             if any(values):
                 yield values
+
+    def _normalise_line(self, line: str) -> str:
+        if "\0" in line:
+            raise csv.Error("it contains a NUL character")
+        return unicodedata.normalize("NFC", line)
 
     def _read_header(
         self, file: IO[str], required: Sequence[str], optional: Sequence[str]
     ) -> tuple[list[str], str]:
         """Consume the rows up to the header; return its column names and its delimiter."""
-        for self._row_number, line in enumerate(itertools.islice(file, _MAX_HEADER_ROW), start=1):
+        for line in itertools.islice(file, _MAX_HEADER_ROW):
+            self._row_number += 1
             delimiter = max(_DELIMITERS, key=line.count)
             row = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
             header = [normalise_column_name(name) for name in row]

@@ -32,7 +32,7 @@ def derive_direction_lines(
     """Return the line of each direction: two, unless the route is a single open line."""
     used_lines = _select_lines(lines, name_attribute)
     for line in lines:
-        if not any(line is used for used in used_lines):
+        if line not in used_lines:
             log.skipped.append(f"{line.location}: a further line of route {route_id}")
 
     first = used_lines[0].coordinates

@@ -1,6 +1,7 @@
 """Reads the lines and points of one map file through GDAL, in latitude and longitude."""
 
 import math
+import unicodedata
 import warnings
 from collections.abc import Iterator
 from dataclasses import dataclass, field
@@ -13,17 +14,18 @@ import pyogrio.raw
 import shapely
 from pyogrio.errors import DataLayerError, DataSourceError
 from pyproj import Transformer
+from pyproj.exceptions import ProjError
 
+from ahi_viene.catalogue.importer.columns import normalise_column_name
 from ahi_viene.catalogue.importer.coordinates import describe_invalid_position, is_valid_position
 from ahi_viene.catalogue.importer.errors import CatalogueImportError
-from ahi_viene.catalogue.importer.gtfs.table import normalise_column_name
 from ahi_viene.catalogue.importer.lines import Coordinates, remove_repeated_points
 from ahi_viene.catalogue.importer.log import ImportLog
 
 _WGS84 = "EPSG:4326"
 
 
-@dataclass
+@dataclass(eq=False)
 class Feature:
     """A line or a point. Each part of a multi-part geometry is its own feature."""
 
@@ -33,16 +35,14 @@ class Feature:
     attributes: dict[str, Any]
     coordinates: Coordinates
 
-    def has_attribute(self, name: str) -> bool:
-        return normalise_column_name(name) in self.attributes
-
     def get_text(self, name: str) -> str:
         """Return the attribute `name`, in any letter case, as text; empty when it has no value."""
         value = self.attributes.get(normalise_column_name(name))
         # GDAL reads an integer column that has empty cells as floats, with NaN for those cells.
         if isinstance(value, float):
             return "" if math.isnan(value) else str(value).removesuffix(".0")
-        return "" if value is None else " ".join(str(value).split())
+        text = "" if value is None else str(value).replace("\0", "")
+        return " ".join(unicodedata.normalize("NFC", text).split())
 
 
 @dataclass
@@ -61,8 +61,12 @@ def read_map_file(path: Path, log: ImportLog) -> MapFile:
             for layer_name in layer_names:
                 label = path.name if len(layer_names) == 1 else f"{path.name}, layer {layer_name}"
                 _read_layer(map_file, layer_name, label, log)
-        except (DataSourceError, DataLayerError, UnicodeDecodeError) as error:
+        except (DataSourceError, DataLayerError, ProjError, UnicodeDecodeError) as error:
             raise CatalogueImportError(f"{path.name}: cannot read the map: {error}") from error
+    if not map_file.lines and not map_file.points:
+        raise CatalogueImportError(
+            f"{path.name}: it has no lines or points (a KML network link has none)"
+        )
     log.notes += {f"{path.name}: {warning.message}" for warning in caught}
     return map_file
 
@@ -76,7 +80,7 @@ def _read_layer(map_file: MapFile, layer_name: str, label: str, log: ImportLog) 
         transformer = Transformer.from_crs(metadata["crs"], _WGS84, always_xy=True)
         geometries = shapely.transform(geometries, transformer.transform, interleaved=False)
     for index in np.flatnonzero(shapely.get_num_coordinates(geometries) == 0).tolist():
-        log.skipped.append(f"{label}, feature {index + 1}: it has no geometry")
+        log.skipped.append(f"{label}, feature {index + 1}: it has no valid geometry")
 
     column_values = {
         normalise_column_name(name): column.tolist()

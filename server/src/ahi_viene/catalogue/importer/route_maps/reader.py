@@ -99,6 +99,8 @@ def _describe_route(route_id: str, features: RouteFeatures, config: RouteMapsCon
         code, name, mode = code or "TM", match[1], TransportMode.TRANSMETRO
     elif not code and (match := _NUMBERED_TITLE_PATTERN.fullmatch(name)):
         code, name = match[1], match[2] or name
+    elif not code:
+        name = name.removeprefix("Ruta ")
     agency_id = get_attribute(config.agency_id) or DEFAULT_AGENCY_ID
     return DraftRoute(route_id, code, name, mode, agency_id, directions=[])
 

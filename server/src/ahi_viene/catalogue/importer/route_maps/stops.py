@@ -1,36 +1,41 @@
 """Turns the points of the route maps into stops with stable ids."""
 
+from typing import NamedTuple
+
 from ahi_viene.catalogue.importer.config import RouteMapsConfig
 from ahi_viene.catalogue.importer.route_maps.features import Feature
 from ahi_viene.catalogue.importer.route_maps.stop_assignment import MapStop
 from ahi_viene.catalogue.importer.stop_names import parse_heading, remove_heading
 from ahi_viene.catalogue.schemas import Stop
 
-_COORDINATE_DECIMALS = 6
-_ID_UNITS_PER_DEGREE = 100_000
-"""Points within about a metre of each other get the same id."""
+_COORDINATE_DECIMALS = 5
+"""About a metre. Points at the same rounded position are one stop."""
+
+
+class _PublishedStop(NamedTuple):
+    id: str
+    name: str
+    lat: float
+    lon: float
 
 
 class StopRegistry:
     """Gives the points that share an id or a position one stop, whatever their order."""
 
     def __init__(self, points: list[Feature], config: RouteMapsConfig) -> None:
-        self._config = config
-        candidates = sorted(
-            {self._describe_point(point) for point in points},
-            key=lambda candidate: (-len(candidate[1]), candidate),
+        self._published = {point: _describe_point(point, config) for point in points}
+        longest_name_last = sorted(
+            set(self._published.values()), key=lambda stop: (len(stop.name), stop)
         )
-        self._stops: dict[str, Stop] = {}
-        for stop_id, published_name, lat, lon in candidates:
-            if stop_id not in self._stops:
-                name = remove_heading(published_name)
-                name = f"Parada {name}".strip() if name.isdigit() or not name else name
-                self._stops[stop_id] = Stop(id=stop_id, name=name, lat=lat, lon=lon)
+        self._stops = {
+            stop.id: Stop(id=stop.id, name=_format_name(stop.name), lat=stop.lat, lon=stop.lon)
+            for stop in longest_name_last
+        }
 
     def list_map_stops(self, points: list[Feature], *, is_owned: bool) -> list[MapStop]:
         """Return the distinct stops of `points`, ordered by id."""
-        descriptions = sorted(map(self._describe_point, points))
-        names_by_id = {stop_id: name for stop_id, name, _, _ in descriptions}
+        published = sorted(self._published[point] for point in points)
+        names_by_id = {stop.id: stop.name for stop in published}
         return [
             MapStop(self._stops[stop_id], parse_heading(name), is_owned)
             for stop_id, name in names_by_id.items()
@@ -38,19 +43,23 @@ class StopRegistry:
 
     def get_stop_at(self, lat: float, lon: float, default_name: str) -> Stop:
         """Return the stop at this position, creating it if there is none."""
-        lat, lon = round(lat, _COORDINATE_DECIMALS), round(lon, _COORDINATE_DECIMALS)
-        stop_id = _create_position_id(lat, lon)
-        return self._stops.setdefault(
-            stop_id, Stop(id=stop_id, name=default_name, lat=lat, lon=lon)
-        )
-
-    def _describe_point(self, point: Feature) -> tuple[str, str, float, float]:
-        """Return the id, published name, latitude and longitude of `point`."""
-        lat, lon = (round(value, _COORDINATE_DECIMALS) for value in point.coordinates[0].tolist())
-        stop_id = point.get_text(self._config.stop_id) or _create_position_id(lat, lon)
-        name = " / ".join(filter(None, map(point.get_text, self._config.stop_name)))
-        return stop_id, name, lat, lon
+        stop_id, lat, lon = _identify_position(lat, lon)
+        stop = Stop(id=stop_id, name=default_name, lat=lat, lon=lon)
+        return self._stops.setdefault(stop_id, stop)
 
 
-def _create_position_id(lat: float, lon: float) -> str:
-    return f"{round(lat * _ID_UNITS_PER_DEGREE)},{round(lon * _ID_UNITS_PER_DEGREE)}"
+def _describe_point(point: Feature, config: RouteMapsConfig) -> _PublishedStop:
+    position_id, lat, lon = _identify_position(*point.coordinates[0].tolist())
+    name = " / ".join(filter(None, map(point.get_text, config.stop_name)))
+    return _PublishedStop(point.get_text(config.stop_id) or position_id, name, lat, lon)
+
+
+def _identify_position(lat: float, lon: float) -> tuple[str, float, float]:
+    """Return the id of a position, and its rounded latitude and longitude."""
+    lat, lon = round(lat, _COORDINATE_DECIMALS), round(lon, _COORDINATE_DECIMALS)
+    return f"{lat},{lon}", lat, lon
+
+
+def _format_name(published_name: str) -> str:
+    name = remove_heading(published_name)
+    return f"Parada {name}".strip() if name.isdigit() or not name else name
