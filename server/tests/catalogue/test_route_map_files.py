@@ -50,6 +50,7 @@ def test_kml_file_is_one_route_with_its_stops(import_path, tmp_path):
         ("Ruta 220 Pedregal", ("ruta-220-pedregal", "220", "Pedregal", "bus")),
         ("R209 OLIVOS", ("r209-olivos", "209", "OLIVOS", "bus")),
         ("Transmetro Nicola\u0301s", ("transmetro-nicolas", "TM", "Nicolás", "transmetro")),
+        ("15 de Mayo", ("15-de-mayo", "1DM", "15 de Mayo", "bus")),
         ("Ruta La Unidad", ("ruta-la-unidad", "LU", "La Unidad", "bus")),
     ],
 )
@@ -155,6 +156,22 @@ def test_city_directory_adds_the_mapped_routes_that_the_feed_lacks(import_path, 
 
     assert set(result.routes) == {"metro", "bus"}
     assert result.list_stop_ids("metro") == ["ABC"]
+
+
+def test_mapped_stop_with_the_id_of_another_stop_in_the_feed_is_refused(import_path, tmp_path):
+    Feed().add_route("metro", "ABC").write(tmp_path / "gtfs")
+    features = [OUTBOUND, make_point((500, 0), "Juárez", stop_id="A")]
+    write_geojson(tmp_path / "route_maps.geojson", features)
+
+    with pytest.raises(CatalogueImportError, match="'A' is used for 'Estación A' and 'Juárez'"):
+        import_path(tmp_path)
+
+
+def test_one_stop_id_at_two_positions_is_refused(import_path, tmp_path):
+    stops = [make_point((east, 0), "Juárez", stop_id="1") for east in (500, 1500)]
+
+    with pytest.raises(CatalogueImportError, match=r"stop id '1' .* m apart"):
+        import_path(write_geojson(tmp_path / "r.geojson", [OUTBOUND, *stops]))
 
 
 def test_base_map_is_not_read_as_routes(import_path, tmp_path):

@@ -3,13 +3,14 @@ import gzip
 import pytest
 
 from ahi_viene.geometry import Shape
+from tests.city.directory import CITY_DIRECTORY
 
 MAX_COMPRESSED_BYTES = 450_000
 
 
 @pytest.fixture(scope="module")
-def city(import_once, city_directory):
-    return import_once(city_directory)
+def city(import_once):
+    return import_once(CITY_DIRECTORY)
 
 
 def test_download_is_within_its_budget(city):

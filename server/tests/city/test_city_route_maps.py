@@ -5,14 +5,15 @@ import re
 import pytest
 
 from ahi_viene.geometry import Shape
+from tests.city.directory import CITY_DIRECTORY
 
 HEADING_PATTERN = re.compile(r"(OTE|PTE|NTE|SUR) *- *(OTE|PTE|NTE|SUR)")
 BEARINGS = {("SUR", "NTE"): 0, ("PTE", "OTE"): 90, ("NTE", "SUR"): 180, ("OTE", "PTE"): 270}
 
 
 @pytest.fixture(scope="module")
-def map_path(city_directory):
-    path = city_directory / "route_maps.geojson"
+def map_path():
+    path = CITY_DIRECTORY / "route_maps.geojson"
     if not path.exists():
         pytest.skip("CITY_DATA_DIR has no route_maps.geojson")
     return path

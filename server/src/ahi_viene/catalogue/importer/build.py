@@ -14,7 +14,7 @@ from ahi_viene.catalogue.importer.config import (
     merge_fares,
 )
 from ahi_viene.catalogue.importer.directions import build_direction
-from ahi_viene.catalogue.importer.draft import BRANCH_SEPARATOR, Draft, DraftRoute
+from ahi_viene.catalogue.importer.draft import BRANCH_SEPARATOR, Draft, DraftRoute, index_stops
 from ahi_viene.catalogue.importer.errors import CatalogueImportError
 from ahi_viene.catalogue.importer.log import ImportLog
 from ahi_viene.catalogue.schemas import CatalogueSource, Route
@@ -35,12 +35,9 @@ def build_content(
         _build_route(_apply_overrides(route, config), log)
         for route in log.track_progress("Building routes", draft.routes)
     ]
-    stops = {
-        stop.id: stop
-        for route in draft.routes
-        for direction in route.directions
-        for stop in direction.stops
-    }
+    stops = index_stops(
+        stop for route in draft.routes for direction in route.directions for stop in direction.stops
+    )
     source = CatalogueSource(
         name=config.source.name or draft.publisher or source_name,
         date=config.source.date,

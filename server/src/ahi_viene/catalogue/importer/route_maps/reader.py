@@ -29,7 +29,9 @@ from ahi_viene.geometry import METRES_PER_DEGREE
 from ahi_viene.models.catalogue import TransportMode
 
 _MAX_TERMINAL_DISTANCE_M = 300
-_NUMBERED_TITLE_PATTERN = re.compile(r"(?:ruta|r)?[\s_-]*(\d+[a-z]?)\b[\s_-]*(.*)", re.IGNORECASE)
+_NUMBERED_TITLE_PATTERN = re.compile(
+    r"(?:ruta|r)?[\s_-]*(\d+[a-z]?)\b(?! de )[\s_-]*(.*)", re.IGNORECASE
+)
 _TRANSMETRO_TITLE_PATTERN = re.compile(r"(?:transmetro|tm)\b[\s_-]*(.*)", re.IGNORECASE)
 
 

@@ -3,6 +3,7 @@
 from typing import NamedTuple
 
 from ahi_viene.catalogue.importer.config import RouteMapsConfig
+from ahi_viene.catalogue.importer.draft import index_stops
 from ahi_viene.catalogue.importer.route_maps.features import Feature
 from ahi_viene.catalogue.importer.route_maps.stop_assignment import MapStop
 from ahi_viene.catalogue.importer.stop_names import parse_heading, remove_heading
@@ -24,13 +25,13 @@ class StopRegistry:
 
     def __init__(self, points: list[Feature], config: RouteMapsConfig) -> None:
         self._published = {point: _describe_point(point, config) for point in points}
-        longest_name_last = sorted(
-            set(self._published.values()), key=lambda stop: (len(stop.name), stop)
+        longest_name_first = sorted(
+            set(self._published.values()), key=lambda stop: (-len(stop.name), stop)
         )
-        self._stops = {
-            stop.id: Stop(id=stop.id, name=_format_name(stop.name), lat=stop.lat, lon=stop.lon)
-            for stop in longest_name_last
-        }
+        self._stops = index_stops(
+            Stop(id=stop.id, name=_format_name(stop.name), lat=stop.lat, lon=stop.lon)
+            for stop in longest_name_first
+        )
 
     def list_map_stops(self, points: list[Feature], *, is_owned: bool) -> list[MapStop]:
         """Return the distinct stops of `points`, ordered by id."""
