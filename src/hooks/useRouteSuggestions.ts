@@ -1,11 +1,9 @@
-import { useMemo } from 'react';
-
 import type { Route } from '../models/api';
-import { findNearbyRoutes, NEARBY_RADIUS_M } from '../services/nearby/findNearbyRoutes';
+import { searchRoutes } from '../services/search/searchRoutes';
 import { useSelectionStore } from '../stores/selectionStore';
 import { useCatalogue } from './useCatalogue';
-import { useCoarsePosition } from './useCoarsePosition';
 import { useFavourites } from './useFavourites';
+import { useRouteDistances } from './useRouteDistances';
 
 const MAX_RECENT_COUNT = 3;
 const MAX_GROUP_SIZE = 8;
@@ -22,13 +20,9 @@ export function useRouteSuggestions(
   ageSecondsByRouteId: ReadonlyMap<string, number>,
 ): RouteSuggestion[] {
   const index = useCatalogue();
-  const position = useCoarsePosition();
   const favouriteIds = useFavourites().routes.map(({ id }) => id);
   const recentIds = useSelectionStore((state) => state.recentRouteIds);
-  const distancesByRouteId = useMemo(() => {
-    const nearbyRoutes = position ? findNearbyRoutes(index, position, NEARBY_RADIUS_M) : [];
-    return new Map(nearbyRoutes.map(({ route, distanceM }) => [route.id, distanceM]));
-  }, [index, position]);
+  const distancesByRouteId = useRouteDistances();
 
   const nearbyIds = [...distancesByRouteId.keys()];
   const groups: [RouteSuggestion['group'], readonly string[]][] = [
@@ -36,7 +30,7 @@ export function useRouteSuggestions(
     ['recent', recentIds.slice(0, MAX_RECENT_COUNT)],
     ['liveNearby', nearbyIds.filter((id) => ageSecondsByRouteId.has(id)).slice(0, MAX_GROUP_SIZE)],
     ['nearby', nearbyIds.slice(0, MAX_GROUP_SIZE)],
-    ['metro', index.network.routes.filter(({ mode }) => mode === 'metro').map(({ id }) => id)],
+    ['metro', searchRoutes(index, '', 'metro').map(({ id }) => id)],
   ];
 
   const suggestions = new Map<string, RouteSuggestion>();

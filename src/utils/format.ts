@@ -5,9 +5,9 @@ export function formatInteger(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-/** "40 m" to the nearest 10 m, or "1.2 km". */
+/** "40 m" to the nearest 10 m and never less, or "1.2 km". */
 export function formatDistance(distanceM: number): string {
-  const roundedM = Math.round(distanceM / 10) * 10;
+  const roundedM = Math.max(1, Math.round(distanceM / 10)) * 10;
   return roundedM < 1000 ? `${roundedM} m` : `${(distanceM / 1000).toFixed(1)} km`;
 }
 

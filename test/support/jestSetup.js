@@ -17,3 +17,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// The test renderer has no native views, which the bottom sheet warns about at every mount.
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (message !== "Couldn't find the scrollable node handle id!") warn(message, ...rest);
+};

@@ -31,7 +31,7 @@ export const test = browserTest.extend<ScreenshotFixtures>({
   fontScale: [1, { option: true }],
   safeArea: [{ top: 0, bottom: 0 }, { option: true }],
 
-  capture: async ({ page, fontScale, safeArea }, provide, { project }) => {
+  capture: async ({ page, fontScale, safeArea, t }, provide, { project }) => {
     await page.addInitScript(scaleStyleSheetText, fontScale);
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeArea });
@@ -41,6 +41,9 @@ export const test = browserTest.extend<ScreenshotFixtures>({
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_TIME_MS);
+        await expect(
+          page.getByLabel(t('transitMap.loading')).filter({ visible: true }),
+        ).toHaveCount(0);
         for (const frame of page.mainFrame().childFrames()) {
           const isShown = await (await frame.frameElement()).isVisible();
           if (isShown) await expect(frame.locator('body[aria-busy=true]')).toHaveCount(0);

@@ -41,6 +41,10 @@ interface MapPanelProps {
   ref?: Ref<MapPanelHandle>;
 }
 
+function Background() {
+  return <View style={useStyles().background} />;
+}
+
 /** The card that floats over the bottom of a map. It takes the rest of its parent's column. */
 export function MapPanel({ children, details, onCoveredHeightChange, ref }: MapPanelProps) {
   const { t } = useTranslation();
@@ -73,10 +77,10 @@ export function MapPanel({ children, details, onCoveredHeightChange, ref }: MapP
     if (summaryHeight > 0) onCoveredHeightChange?.(collapsedHeight + BOTTOM_MARGIN);
   }, [collapsedHeight, onCoveredHeightChange, summaryHeight]);
 
-  // The area clips the sheet to round its bottom corners, so the card and its shadow are drawn
-  // by a sibling that follows the sheet's position.
+  // The area clips the sheet to round its bottom corners, so its shadow is drawn by a sibling
+  // that follows the sheet's position.
   const sheetTop = useSharedValue(10_000);
-  const cardStyle = useAnimatedStyle(() => ({ top: Math.min(sheetTop.get(), areaHeight) }));
+  const shadowStyle = useAnimatedStyle(() => ({ top: Math.min(sheetTop.get(), areaHeight) }));
 
   const renderHandle = useCallback(
     () =>
@@ -101,7 +105,7 @@ export function MapPanel({ children, details, onCoveredHeightChange, ref }: MapP
         style={styles.area}
         onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}
       >
-        <Animated.View style={[styles.card, cardStyle]} />
+        <Animated.View style={[styles.shadow, shadowStyle]} />
         <View style={styles.clip}>
           <BottomSheet
             ref={sheetRef}
@@ -111,7 +115,7 @@ export function MapPanel({ children, details, onCoveredHeightChange, ref }: MapP
             animateOnMount={false}
             animatedPosition={sheetTop}
             animationConfigs={spring}
-            backgroundComponent={null}
+            backgroundComponent={Background}
             enableDynamicSizing={false}
             enableOverDrag={false}
             handleComponent={renderHandle}
@@ -141,14 +145,18 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginBottom: BOTTOM_MARGIN,
     pointerEvents: 'box-none',
   },
-  card: {
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
+  shadow: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
     borderRadius: radii.panel,
-    borderCurve: 'continuous',
-    backgroundColor: colors.surface,
     ...shadows.high,
   },
   clip: { flex: 1, borderRadius: radii.panel, overflow: 'hidden', pointerEvents: 'box-none' },

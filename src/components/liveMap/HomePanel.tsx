@@ -6,6 +6,7 @@ import { spacing } from '../../constants/theme';
 import { useLatestActivity } from '../../hooks/useActivity';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useLocationStatus } from '../../hooks/useRiderLocation';
 import { useRouteSuggestions } from '../../hooks/useRouteSuggestions';
 import { selectRoute } from '../../stores/selectionStore';
 import { formatDistance } from '../../utils/format';
@@ -17,7 +18,6 @@ import { ActivityAge } from '../route/ActivityAge';
 import { RouteRow } from '../route/RouteRow';
 import { LocationPrompt } from './LocationPrompt';
 import { SearchBar } from './SearchBar';
-import { useLocationStatus } from '../../hooks/useRiderLocation';
 
 /** The Map's panel while no route is selected. */
 export function HomePanel({
@@ -34,7 +34,10 @@ export function HomePanel({
   const visibleCount = (useIsCompact() ? 2 : 3) - Number(needsLocation);
 
   const rows = suggestions.map(({ route, group, distanceM }, rowIndex) => {
-    const mode = t(`common.mode.${route.mode}`);
+    const whereabouts =
+      distanceM === null
+        ? route.directions.map(({ headsign }) => headsign).join(' – ')
+        : t('map.distanceAway', { distance: formatDistance(distanceM) });
     const isGroupStart = group !== suggestions[rowIndex - 1]?.group;
     return (
       <Fragment key={route.id}>
@@ -52,11 +55,7 @@ export function HomePanel({
         )}
         <RouteRow
           route={route}
-          detail={
-            distanceM === null
-              ? mode
-              : `${mode} · ${t('map.distanceAway', { distance: formatDistance(distanceM) })}`
-          }
+          detail={`${t(`common.mode.${route.mode}`)} · ${whereabouts}`}
           trailing={<ActivityAge routeId={route.id} activity={activity} />}
           onPress={() => selectRoute(route.id)}
         />

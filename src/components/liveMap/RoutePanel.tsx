@@ -18,9 +18,7 @@ import { Button } from '../common/Button';
 import { Divider } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { MapPanel } from '../common/MapPanel';
-import { Pill } from '../common/Pill';
 import { ReportSheet } from '../report/ReportSheet';
-import { formatEstimate } from '../route/arrivalText';
 import { ApproachDiagram } from './ApproachDiagram';
 import { ArrivalHeadline } from './ArrivalHeadline';
 import { RouteHeader } from './RouteHeader';
@@ -55,11 +53,7 @@ export function RoutePanel({ view, onCoveredHeightChange, onVehiclePress }: Rout
 
   const approach = riderStop && nextArrival && (
     <>
-      <VehiclePills arrival={nextArrival}>
-        {followingArrival && (
-          <Pill label={t('map.following', { time: formatEstimate(followingArrival.estimate) })} />
-        )}
-      </VehiclePills>
+      <VehiclePills arrival={nextArrival} following={followingArrival} />
       <ApproachDiagram view={view} riderStop={riderStop} />
     </>
   );

@@ -1,39 +1,55 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { REPORT_ICONS } from '../../constants/icons';
-import type { Arrival } from '../../services/arrivals/arrivals';
+import type { Arrival, IncomingArrival } from '../../services/arrivals/arrivals';
+import { formatAge } from '../../utils/format';
 import { Pill } from '../common/Pill';
 import { PremiumBadge } from '../premium/PremiumBadge';
-import { formatObservation, isLive } from '../route/arrivalText';
+import { formatEstimate, formatObservation, isLive } from '../route/arrivalText';
 
-/** What is known about a vehicle: source, age, riders, crowding. `children` adds further pills. */
-export function VehiclePills({ arrival, children }: { arrival: Arrival; children?: ReactNode }) {
+interface VehiclePillsProps {
+  arrival: Arrival;
+  /** The vehicle behind this one, whose time is added as a last pill. */
+  following?: IncomingArrival;
+}
+
+/** What is known about a vehicle: source, age, riders and crowding. */
+export function VehiclePills({
+  arrival: { vehicle, ageSeconds, isFaded },
+  following,
+}: VehiclePillsProps) {
   const { t } = useTranslation();
-  const { vehicle, ageSeconds, isFaded } = arrival;
-  const observation = formatObservation(t, vehicle, ageSeconds);
-  const hasSeveralRiders = isLive(vehicle, ageSeconds) && vehicle.riderCount > 1;
+  const { type, crowding, riderCount, isPremium } = vehicle;
+
+  // Three pills fit on one line only with the short form of the first.
+  const isBrief = following !== undefined && (crowding !== null || isPremium);
+  function describeObservation(): string {
+    if (!isLive(vehicle, ageSeconds)) {
+      return isBrief ? formatAge(t, ageSeconds) : formatObservation(t, vehicle, ageSeconds);
+    }
+    const isCountShown = riderCount > 1 && !isBrief;
+    return isCountShown ? t('map.liveOnBoard', { count: riderCount }) : t('map.live');
+  }
+
   return (
     <View style={styles.pills}>
       <Pill
         tone={isFaded ? 'neutral' : 'live'}
-        icon={vehicle.type === 'trip' ? 'radio' : REPORT_ICONS[vehicle.type]}
-        label={
-          hasSeveralRiders
-            ? `${observation} · ${t('map.onBoard', { count: vehicle.riderCount })}`
-            : observation
-        }
+        icon={type === 'trip' ? 'radio' : REPORT_ICONS[type]}
+        label={describeObservation()}
       />
-      {vehicle.crowding && (
+      {crowding && (
         <Pill
-          tone={vehicle.crowding === 'low' ? 'neutral' : 'warning'}
+          tone={crowding === 'low' ? 'neutral' : 'warning'}
           icon="people"
-          label={t(`common.crowding.${vehicle.crowding}`)}
+          label={t(`common.crowding.${crowding}`)}
         />
       )}
-      {vehicle.isPremium && <PremiumBadge />}
-      {children}
+      {isPremium && <PremiumBadge />}
+      {following && (
+        <Pill label={t('map.following', { time: formatEstimate(following.estimate) })} />
+      )}
     </View>
   );
 }

@@ -32,7 +32,7 @@ export const map = {
   estimateAt: 'Estimate for {{stop}}',
   following: 'Next: {{time}}',
   live: 'Live',
-  onBoard: '{{count}} on board',
+  liveOnBoard: 'Live · {{count}} on board',
   observation: { saw_pass: 'Seen', boarded: 'Boarded', trip: 'Last signal' },
   ownVehicle: { bus: 'Your bus', transmetro: 'Your Transmetro', metro: 'Your train' },
   nearStop: 'Near {{stop}}',

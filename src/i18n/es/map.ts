@@ -30,7 +30,7 @@ export const map = {
   estimateAt: 'Estimado en {{stop}}',
   following: 'Otro: {{time}}',
   live: 'En vivo',
-  onBoard: '{{count}} a bordo',
+  liveOnBoard: 'En vivo · {{count}} a bordo',
   observation: { saw_pass: 'Lo vieron', boarded: 'Se subieron', trip: 'Última señal' },
   ownVehicle: { bus: 'Tu camión', transmetro: 'Tu Transmetro', metro: 'Tu tren' },
   nearStop: 'Por {{stop}}',
