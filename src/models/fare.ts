@@ -15,6 +15,4 @@ export interface TripFare {
   discountedCentavos: number | null;
   /** The methods that every leg is known to accept. */
   paymentMethods: PaymentMethod[];
-  /** True when some leg is known not to accept cash. */
-  isCashless: boolean;
 }

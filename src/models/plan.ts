@@ -1,6 +1,7 @@
 import type { Route, RouteDirection } from './api';
 import type { DirectionStop } from './catalogue';
 import type { TripFare } from './fare';
+import type { LatLon } from './geo';
 
 export interface PlanLeg {
   route: Route;
@@ -23,10 +24,24 @@ export interface PlanOption {
   fare: TripFare;
 }
 
+export interface PlanWalk {
+  distanceM: number;
+  durationSeconds: number;
+}
+
 export interface Plan {
   /** Set when the two points are close enough to suggest walking first. */
-  walk: { distanceM: number; durationSeconds: number } | null;
+  walk: PlanWalk | null;
   options: PlanOption[];
 }
 
 export type MaxTransfers = 1 | 2;
+
+export type EndpointKind = 'origin' | 'destination';
+
+export interface Endpoint extends LatLon {
+  /** True for the rider's position at the time of planning, false for a picked point. */
+  isRiderLocation: boolean;
+}
+
+export type Endpoints = Record<EndpointKind, Endpoint | null>;

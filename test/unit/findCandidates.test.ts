@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { TYPICAL_SPEED_MPS, WALKING_SPEED_MPS } from '../../src/constants/speeds';
 import type { LatLon } from '../../src/models/geo';
-import type { CatalogueIndex } from '../../src/services/catalogue/catalogueIndex';
+import type { CatalogueIndex } from '../../src/models/catalogue';
 import { measureDistance } from '../../src/services/geometry/distance';
 import { findCandidates, listRoutes } from '../../src/services/planner/findCandidates';
 import { arbitraryPoint, createArbitraryIndex } from '../fixtures/arbitraries';

@@ -1,5 +1,5 @@
 import type { MaxTransfers } from '../../src/models/plan';
-import type { CatalogueIndex } from '../../src/services/catalogue/catalogueIndex';
+import type { CatalogueIndex } from '../../src/models/catalogue';
 import { planTrip } from '../../src/services/planner/planTrip';
 import { createFare, createIndex, createPoint, type Offset } from '../fixtures/catalogue';
 

@@ -1,7 +1,6 @@
 import type { Fare, Network, Route, RouteDirection, Stop } from '../../models/api';
-import type { DirectionStop, StopMatch } from '../../models/catalogue';
+import type { CatalogueIndex, DirectionStop, StopMatch } from '../../models/catalogue';
 import type { LatLon } from '../../models/geo';
-import type { Shape } from '../../models/shape';
 import { memoizeByObject } from '../../utils/memoize';
 import { findClosestPoint, measureDistance } from '../geometry/distance';
 import { decodeShape } from '../geometry/shape';
@@ -9,21 +8,6 @@ import { findNodesWithin, getStopGraph } from './stopGraph';
 
 /** Most points of the city have a stop within this radius, which avoids a scan of all stops. */
 const NEAREST_STOP_RADIUS_M = 500;
-
-/** Read access to a catalogue. Derived data is built on first use and keeps its identity. */
-export interface CatalogueIndex {
-  network: Network;
-  getRoute(routeId: string): Route | undefined;
-  getStop(stopId: string): Stop | undefined;
-  getFare(fareId: string | null): Fare | undefined;
-  getShape(direction: RouteDirection): Shape;
-  getDirectionStops(direction: RouteDirection): DirectionStop[];
-  findNearestDirectionStop(direction: RouteDirection, point: LatLon): StopMatch<DirectionStop>;
-  /** Returns the nearest stop at any distance, or undefined when the network has no stops. */
-  findNearestStop(point: LatLon): StopMatch | undefined;
-  /** Returns the routes that stop at most `radiusM` from `point`, in catalogue order. */
-  findRoutesStoppingNear(point: LatLon, radiusM: number): Route[];
-}
 
 function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
   const itemsById = new Map<string, Item>();

@@ -1,15 +1,10 @@
-import type { Fare, PaymentMethod } from '../../models/api';
+import type { Fare } from '../../models/api';
 import type { LegFare, TripFare } from '../../models/fare';
 
 /** Converts a decimal string such as "15.20" to integer centavos, without a fractional float. */
 export function parseCentavos(amountMXN: string): number {
   const [pesos, centavos = ''] = amountMXN.split('.');
   return Number(pesos) * 100 + Number(centavos.padEnd(2, '0'));
-}
-
-/** Returns true when `paymentMethods` is known and does not include cash. */
-export function isCashless(paymentMethods: readonly PaymentMethod[]): boolean {
-  return paymentMethods.length > 0 && !paymentMethods.includes('cash');
 }
 
 function isFreeAfter(fare: Fare, previousFare: Fare | undefined): boolean {
@@ -52,6 +47,5 @@ export function calculateTripFare(fares: readonly (Fare | undefined)[]): TripFar
     paymentMethods: legs[0].paymentMethods.filter((method) =>
       legs.every(({ paymentMethods }) => paymentMethods.includes(method)),
     ),
-    isCashless: legs.some(({ paymentMethods }) => isCashless(paymentMethods)),
   };
 }

@@ -1,7 +1,6 @@
 import type { Route } from '../../models/api';
-import type { NearbyRoute } from '../../models/catalogue';
+import type { CatalogueIndex, NearbyRoute } from '../../models/catalogue';
 import type { LatLon } from '../../models/geo';
-import type { CatalogueIndex } from '../catalogue/catalogueIndex';
 import {
   findClosestPoint,
   getLongitudeScale,

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import type { Route, RouteDirection } from '../../models/api';
 import type { LatLon } from '../../models/geo';
 import { memoizeByObject } from '../../utils/memoize';
-import type { CatalogueIndex } from '../catalogue/catalogueIndex';
+import type { CatalogueIndex } from '../../models/catalogue';
 
 /** Indexing runs of segments instead of single ones makes the index this many times smaller. */
 const SEGMENTS_PER_RUN = 16;

@@ -2,7 +2,7 @@ import { TYPICAL_SPEED_MPS, WALKING_SPEED_MPS } from '../../constants/speeds';
 import type { TripFare } from '../../models/fare';
 import type { LatLon } from '../../models/geo';
 import type { MaxTransfers, Plan, PlanLeg, PlanOption } from '../../models/plan';
-import type { CatalogueIndex } from '../catalogue/catalogueIndex';
+import type { CatalogueIndex } from '../../models/catalogue';
 import { calculateTripFare } from '../fares/calculateFare';
 import { measureDistance } from '../geometry/distance';
 import { memoizeByObject } from '../../utils/memoize';

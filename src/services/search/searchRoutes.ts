@@ -1,6 +1,6 @@
 import type { Route, TransitMode } from '../../models/api';
 import { memoizeByObject } from '../../utils/memoize';
-import type { CatalogueIndex } from '../catalogue/catalogueIndex';
+import type { CatalogueIndex } from '../../models/catalogue';
 
 /** "ruta" or "route" as a word or before a number, or "r" before a number, as in "R-214". */
 const ROUTE_PREFIX = /^(?:(?:rutas?|route)(?![a-z])|r(?= ?\d)) ?/;

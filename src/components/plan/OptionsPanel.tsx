@@ -1,0 +1,120 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { createStylesHook } from '../../hooks/useTheme';
+import type { Plan, PlanOption, PlanWalk } from '../../models/plan';
+import { formatDistance } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { MapPanel, type MapPanelHandle } from '../common/MapPanel';
+import { Touchable } from '../common/Touchable';
+import { OptionCard } from './OptionCard';
+import { formatTravelTime } from './planText';
+
+interface OptionsPanelProps {
+  plan: Plan;
+  shownOption: PlanOption | null;
+  notice: ReactNode;
+  onOpenOption: (optionId: string) => void;
+  onCoveredHeightChange: (height: number) => void;
+}
+
+const getBadgeSequence = ({ legs }: PlanOption) => legs.map(({ route }) => route.code).join();
+
+function WalkCard({ walk }: { walk: PlanWalk }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.walkCard}>
+      <Icon name="walk" size={28} color="accent" />
+      <View style={styles.walkText}>
+        <AppText variant="bodyStrong">{t('plan.walkTitle')}</AppText>
+        <AppText variant="detail" color="textSecondary">
+          {t('plan.walkDetail', { distance: formatDistance(walk.distanceM) })}
+        </AppText>
+      </View>
+      <AppText variant="subheading">{formatTravelTime(t, walk.durationSeconds)}</AppText>
+    </View>
+  );
+}
+
+export function OptionsPanel({
+  plan: { walk, options },
+  shownOption,
+  notice,
+  onOpenOption,
+  onCoveredHeightChange,
+}: OptionsPanelProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const panelRef = useRef<MapPanelHandle>(null);
+  const visibleCardCount = useIsCompact() ? 1 : 2;
+
+  const badgeSequences = options.map(getBadgeSequence);
+  const cards = [
+    ...(walk ? [<WalkCard key="walk" walk={walk} />] : []),
+    ...options.map((option) => (
+      <OptionCard
+        key={option.id}
+        option={option}
+        isShown={option === shownOption}
+        hasRouteNames={
+          badgeSequences.filter((badges) => badges === getBadgeSequence(option)).length > 1
+        }
+        onPress={() => onOpenOption(option.id)}
+      />
+    )),
+  ];
+  const hiddenCards = cards.slice(visibleCardCount);
+
+  return (
+    <MapPanel
+      ref={panelRef}
+      onCoveredHeightChange={onCoveredHeightChange}
+      details={hiddenCards.length > 0 && <View style={styles.list}>{hiddenCards}</View>}
+    >
+      <View style={styles.list}>
+        <View style={styles.header}>
+          <AppText variant="caption" color="textSecondary" style={styles.note}>
+            {t('plan.estimateNote')}
+          </AppText>
+          {hiddenCards.length > 0 && (
+            <Touchable onPress={() => panelRef.current?.expand()} style={styles.showAll}>
+              <AppText variant="detailStrong" color="accent">
+                {t('plan.showAllOptions', { total: cards.length })}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+        {notice}
+        {cards.slice(0, visibleCardCount)}
+      </View>
+    </MapPanel>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  list: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.inset,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  note: { flex: 1, paddingBottom: spacing.sm },
+  showAll: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingBottom: spacing.sm },
+  walkCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.inset,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+    backgroundColor: colors.accentTint,
+  },
+  walkText: { flex: 1 },
+}));

@@ -1,0 +1,90 @@
+import type { CatalogueIndex } from '../../models/catalogue';
+import type { LatLon } from '../../models/geo';
+import type { MapCamera, MapLine, MapPin, MapStop } from '../../models/map';
+import type { EndpointKind, Endpoints, PlanLeg, PlanOption } from '../../models/plan';
+import { sliceShape } from '../../services/geometry/shape';
+import { getRouteColor } from '../../utils/color';
+
+const MAX_FIT_ZOOM = 16;
+
+interface TripSceneInput {
+  origin: LatLon;
+  destination: LatLon;
+  option: PlanOption | null;
+  isWalkSuggested: boolean;
+  /** Null frames the whole trip. */
+  framedLegIndex: number | null;
+  walkColor: string;
+}
+
+export interface TripScene {
+  lines: MapLine[];
+  stops: MapStop[];
+  camera: MapCamera;
+}
+
+const toLatLon = ({ lat, lon }: LatLon): LatLon => ({ lat, lon });
+
+function createRideLine(index: CatalogueIndex, leg: PlanLeg, legIndex: number): MapLine {
+  const shape = index.getShape(leg.direction);
+  const points = sliceShape(shape, leg.boardStop.distanceAlongM, leg.alightStop.distanceAlongM);
+  return {
+    id: `ride-${legIndex}`,
+    kind: 'route',
+    color: getRouteColor(leg.route),
+    points: points.map(toLatLon),
+  };
+}
+
+function createLegStops(index: CatalogueIndex, leg: PlanLeg): MapStop[] {
+  const { route, direction, boardStop, alightStop } = leg;
+  const color = getRouteColor(route);
+  return index
+    .getDirectionStops(direction)
+    .slice(boardStop.index, alightStop.index + 1)
+    .map(({ id, name, lat, lon, index: stopIndex }) => {
+      const isSelected = stopIndex === boardStop.index || stopIndex === alightStop.index;
+      return { id, name, lat, lon, color, isSelected };
+    });
+}
+
+/** Draws the ridden part of each leg, and a straight dashed line for each walk. */
+export function createTripScene(index: CatalogueIndex, input: TripSceneInput): TripScene {
+  const { origin, destination, option, isWalkSuggested, framedLegIndex, walkColor } = input;
+  const legs = option?.legs ?? [];
+  const rideLines = legs.map((leg, legIndex) => createRideLine(index, leg, legIndex));
+
+  const walkStarts = [origin, ...legs.map(({ alightStop }) => alightStop)].map(toLatLon);
+  const walkEnds = [...legs.map(({ boardStop }) => boardStop), destination].map(toLatLon);
+  const walkLines = walkStarts.map((start, walkIndex): MapLine => ({
+    id: `walk-${walkIndex}`,
+    kind: 'walk',
+    color: walkColor,
+    points: [start, walkEnds[walkIndex]],
+  }));
+
+  const framedLines =
+    option && framedLegIndex !== null
+      ? [rideLines[framedLegIndex], ...walkLines.slice(framedLegIndex, framedLegIndex + 2)]
+      : [...rideLines, ...walkLines];
+  return {
+    lines: option || isWalkSuggested ? [...rideLines, ...walkLines] : [],
+    stops: legs.flatMap((leg) => createLegStops(index, leg)),
+    camera: {
+      type: 'fit',
+      points: framedLines.flatMap(({ points }) => points),
+      maxZoom: MAX_FIT_ZOOM,
+    },
+  };
+}
+
+/** Returns a pin for each endpoint that is set and is not under the crosshair. */
+export function createEndpointPins(
+  endpoints: Endpoints,
+  pickingKind: EndpointKind | null,
+): MapPin[] {
+  return (['origin', 'destination'] as const).flatMap((kind) => {
+    const endpoint = endpoints[kind];
+    return endpoint && kind !== pickingKind ? { kind, ...toLatLon(endpoint) } : [];
+  });
+}
