@@ -35,6 +35,4 @@ export interface CatalogueIndex {
   findNearestDirectionStop(direction: RouteDirection, point: LatLon): StopMatch<DirectionStop>;
   /** Returns the nearest stop at any distance, or undefined when the network has no stops. */
   findNearestStop(point: LatLon): StopMatch | undefined;
-  /** Returns the routes that stop at most `radiusM` from `point`, in catalogue order. */
-  findRoutesStoppingNear(point: LatLon, radiusM: number): Route[];
 }

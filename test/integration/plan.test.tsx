@@ -107,7 +107,7 @@ describe('picking', () => {
 
   test('a picked point is offered after a relaunch', async () => {
     const { getStorageEntries } = await planTo(nearBus39);
-    closeApp();
+    await closeApp();
     await openPlan({ storage: getStorageEntries() });
 
     await pressButton('Near Juárez / Washington');
@@ -119,7 +119,7 @@ describe('picking', () => {
 test('the options stay as the rider moves, until they ask for an update', async () => {
   const { location } = await planTo(transferDestination);
 
-  act(() => location.setPosition(transferDestination));
+  await act(() => location.setPosition(transferDestination));
   expect(screen.getByRole('button', { name: TRANSFER_OPTION })).toBeOnTheScreen();
 
   await pressButton('Update my location');

@@ -29,7 +29,7 @@ function createPlanPage(page: Page, t: TFunction, index: CatalogueIndex) {
   };
 }
 
-/** Returns the stop of lowest index that two transfers reach from `origin`, and one does not. */
+/** Returns the first stop that two transfers reach from `origin`, and one does not. */
 function findTwoTransferStop(index: CatalogueIndex, origin: LatLon) {
   return index.network.stops.find(
     (stop) => planTrip(index, origin, stop, 2).options[0]?.legs.length === 3,
@@ -98,6 +98,8 @@ test('no route, then two transfers', async ({ page, launchApp, capture, index, t
   await capture('plan-no-route');
   await plan.press(t('plan.searchTwoTransfers'));
   await capture('plan-two-transfers');
+  await plan.press(t('common.expandPanel'));
+  await capture('plan-options-expanded');
 });
 
 test('no stop near the destination', async ({ page, launchApp, capture, index, t }) => {

@@ -95,7 +95,7 @@ export function OptionCard({ option, isShown, hasRouteNames, onPress }: OptionCa
           {legs.map(({ route }) => route.name).join(' + ')}
         </AppText>
       )}
-      <AppText variant="detail" numberOfLines={2} style={styles.stopNames}>
+      <AppText variant="detail" style={styles.stopNames}>
         {formatStopNames(option)}
       </AppText>
       <View style={styles.row}>

@@ -51,7 +51,8 @@ export function OptionsPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const panelRef = useRef<MapPanelHandle>(null);
-  const visibleCardCount = useIsCompact() ? 1 : 2;
+  // A second card must leave enough map to show the trip.
+  const visibleCardCount = useIsCompact() || notice || options[0]?.legs.length > 2 ? 1 : 2;
 
   const badgeSequences = options.map(getBadgeSequence);
   const cards = [
@@ -74,12 +75,19 @@ export function OptionsPanel({
     <MapPanel
       ref={panelRef}
       onCoveredHeightChange={onCoveredHeightChange}
-      details={hiddenCards.length > 0 && <View style={styles.list}>{hiddenCards}</View>}
+      details={
+        <View style={styles.list}>
+          {hiddenCards}
+          <AppText variant="caption" color="textSecondary" style={styles.footnote}>
+            {t('plan.estimateNote')}
+          </AppText>
+        </View>
+      }
     >
       <View style={styles.list}>
         <View style={styles.header}>
           <AppText variant="caption" color="textSecondary" style={styles.note}>
-            {t('plan.estimateNote')}
+            {t('plan.estimatedTimes')}
           </AppText>
           {hiddenCards.length > 0 && (
             <Touchable onPress={() => panelRef.current?.expand()} style={styles.showAll}>
@@ -102,11 +110,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.inset,
-    marginBottom: -spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  note: { flex: 1, paddingBottom: spacing.sm },
-  showAll: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingBottom: spacing.sm },
+  note: { flex: 1 },
+  showAll: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -14 },
+  footnote: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   walkCard: {
     flexDirection: 'row',
     alignItems: 'center',

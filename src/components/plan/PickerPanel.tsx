@@ -18,6 +18,8 @@ interface PickerPanelProps {
   kind: EndpointKind;
   /** The point under the crosshair; null while the map moves. */
   point: LatLon | null;
+  /** The other end of the trip, which is not offered again. */
+  otherPoint: LatLon | null;
   onChoosePoint: (point: LatLon) => void;
   onChooseRiderLocation: () => void;
   /** Absent when there is no earlier choice to return to. */
@@ -47,6 +49,7 @@ function RiderLocationRow({ onChoose }: { onChoose: () => void }) {
 export function PickerPanel({
   kind,
   point,
+  otherPoint,
   onChoosePoint,
   onChooseRiderLocation,
   onCancel,
@@ -56,12 +59,15 @@ export function PickerPanel({
   const index = useCatalogue();
   const isCompact = useIsCompact();
   const recentPoints = useRecentPointsStore((state) => state.points);
+  const offeredPoints = recentPoints.filter(
+    ({ lat, lon }) => lat !== otherPoint?.lat || lon !== otherPoint.lon,
+  );
 
   const placeRows = [
     ...(kind === 'origin'
       ? [<RiderLocationRow key="rider" onChoose={onChooseRiderLocation} />]
       : []),
-    ...recentPoints.map((recentPoint) => (
+    ...offeredPoints.map((recentPoint) => (
       <PlaceRow
         key={`${recentPoint.lat},${recentPoint.lon}`}
         icon="time-outline"
@@ -76,7 +82,7 @@ export function PickerPanel({
     <MapPanel
       onCoveredHeightChange={onCoveredHeightChange}
       details={
-        recentPoints.length > 0 && (
+        offeredPoints.length > 0 && (
           <View style={styles.details}>
             {placeRows.slice(visibleRowCount)}
             <Button

@@ -51,7 +51,7 @@ export function PlanMap({ trip, options, crosshair, leg, arrivals, rider, insets
     return arrivals.map((arrival) => createVehicleMarker(t, leg.route, shape, arrival));
   }, [arrivals, index, leg, t]);
 
-  const sharedProps = { pins: createEndpointPins(endpoints, pickingKind), rider, insets };
+  const sharedProps = { pins: createEndpointPins(trip), rider, insets };
   if (!pickingKind) return <TransitMap {...sharedProps} {...scene} vehicles={vehicles} />;
   return (
     <TransitMap

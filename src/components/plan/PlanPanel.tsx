@@ -36,6 +36,7 @@ export function PlanPanel({
         key={trip.pickingKind}
         kind={trip.pickingKind}
         point={crosshairPoint}
+        otherPoint={trip.endpoints[trip.pickingKind === 'origin' ? 'destination' : 'origin']}
         onChoosePoint={trip.choosePoint}
         onChooseRiderLocation={trip.chooseRiderLocation}
         onCancel={trip.canCancelPicking ? trip.cancelPicking : undefined}

@@ -1,7 +1,8 @@
+import type { PlanEndpoints } from '../../hooks/usePlanEndpoints';
 import type { CatalogueIndex } from '../../models/catalogue';
 import type { LatLon } from '../../models/geo';
 import type { MapCamera, MapLine, MapPin, MapStop } from '../../models/map';
-import type { EndpointKind, Endpoints, PlanLeg, PlanOption } from '../../models/plan';
+import type { PlanLeg, PlanOption } from '../../models/plan';
 import { sliceShape } from '../../services/geometry/shape';
 import { getRouteColor } from '../../utils/color';
 
@@ -17,7 +18,7 @@ interface TripSceneInput {
   walkColor: string;
 }
 
-export interface TripScene {
+interface TripScene {
   lines: MapLine[];
   stops: MapStop[];
   camera: MapCamera;
@@ -78,13 +79,18 @@ export function createTripScene(index: CatalogueIndex, input: TripSceneInput): T
   };
 }
 
-/** Returns a pin for each endpoint that is set and is not under the crosshair. */
-export function createEndpointPins(
-  endpoints: Endpoints,
-  pickingKind: EndpointKind | null,
-): MapPin[] {
+/**
+ * Returns a pin for each endpoint that is set, except the one under the crosshair and one that the
+ * rider's own marker already shows.
+ */
+export function createEndpointPins({
+  endpoints,
+  pickingKind,
+  isRiderLocationStale,
+}: PlanEndpoints): MapPin[] {
   return (['origin', 'destination'] as const).flatMap((kind) => {
     const endpoint = endpoints[kind];
-    return endpoint && kind !== pickingKind ? { kind, ...toLatLon(endpoint) } : [];
+    if (!endpoint || kind === pickingKind) return [];
+    return endpoint.isRiderLocation && !isRiderLocationStale ? [] : { kind, ...toLatLon(endpoint) };
   });
 }

@@ -9,7 +9,10 @@ import { formatDistance } from '../../utils/format';
 /** The catalogue names a stop with no name of its own after a landmark, with this prefix. */
 const APPROXIMATE_STOP_PREFIX = /^Cerca de /;
 
-/** A shorter walk would be shown as "0 m". */
+/** About two lines of an option card. */
+const MAX_STOP_NAMES_LENGTH = 84;
+
+/** A shorter walk is within the error of a stop's position, and is not a step. */
 export const MIN_SHOWN_WALK_M = 5;
 
 interface PointDescription {
@@ -53,8 +56,15 @@ export function formatTransferCount(t: TFunction, { legs }: PlanOption): string 
   return legs.length === 1 ? t('plan.direct') : t('plan.transfers', { count: legs.length - 1 });
 }
 
-/** Lists each boarding stop, then the last stop. */
+/** Lists each boarding stop, then the last stop. Long names are cut, so that none is left out. */
 export function formatStopNames({ legs }: PlanOption): string {
   const stops = [...legs.map(({ boardStop }) => boardStop), legs[legs.length - 1].alightStop];
-  return stops.map(({ name }) => name).join(' → ');
+  const names = stops.map(({ name }) => name);
+  const isTooLong = names.join('').length > MAX_STOP_NAMES_LENGTH;
+  const maxNameLength = isTooLong ? Math.floor(MAX_STOP_NAMES_LENGTH / names.length) : Infinity;
+  return names
+    .map((name) =>
+      name.length > maxNameLength ? `${name.slice(0, maxNameLength - 1).trimEnd()}…` : name,
+    )
+    .join(' → ');
 }

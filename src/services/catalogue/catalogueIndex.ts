@@ -62,14 +62,5 @@ export function createCatalogueIndex({
       const stops = matches.length > 0 ? matches.map(({ node }) => node.stop) : network.stops;
       return stops.length > 0 ? matchNearestStop(stops, point) : undefined;
     },
-
-    findRoutesStoppingNear(point, radiusM) {
-      const routeIndexes = findNodesWithin(getStopGraph(network), point, radiusM).flatMap(
-        ({ node }) => node.visits.map(({ pattern }) => pattern.routeIndex),
-      );
-      return Array.from(new Set(routeIndexes))
-        .sort((first, second) => first - second)
-        .map((routeIndex) => network.routes[routeIndex]);
-    },
   };
 }
