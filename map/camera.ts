@@ -1,4 +1,10 @@
-import { LngLatBounds, type Map as MapLibreMap, type MapOptions } from 'maplibre-gl';
+import {
+  LngLatBounds,
+  Point,
+  type LngLatLike,
+  type Map as MapLibreMap,
+  type MapOptions,
+} from 'maplibre-gl';
 
 import type { MapCamera, MapInsets, MapScene } from '../src/models/map';
 import type { BasemapConfig } from './basemapSchema';
@@ -14,6 +20,14 @@ const PAN_MARGIN_DEGREES = 0.5;
 const FIT_MARGIN_PX = { x: 80, y: 44 };
 const MIN_FIT_SIZE_PX = 48;
 const MOVE_DURATION_MS = 600;
+/** Smaller moves are skipped, so that the jitter of a location does not keep the map redrawing. */
+const MIN_PAN_PX = 8;
+const MIN_ZOOM_CHANGE = 0.05;
+
+interface CameraView {
+  center: LngLatLike;
+  zoom: number;
+}
 
 interface CameraController {
   render(scene: MapScene): void;
@@ -32,15 +46,15 @@ export function getCameraLimits(config: BasemapConfig): Partial<MapOptions> {
 }
 
 /** Returns the pixel offset from the map's centre to that of the area that `insets` leave free. */
-function getFreeAreaOffset({ top, right, bottom, left }: MapInsets): [number, number] {
-  return [(left - right) / 2, (top - bottom) / 2];
+function getFreeAreaOffset({ top, right, bottom, left }: MapInsets): Point {
+  return new Point((left - right) / 2, (top - bottom) / 2);
 }
 
 /** Moves the camera as the scene asks, and reports the rider's own moves. */
 export function createCameraController(map: MapLibreMap, config: BasemapConfig): CameraController {
   const container = map.getContainer();
   const panBounds = getPanBounds(config);
-  const cityView = { center: config.center, zoom: CITY_ZOOM };
+  const cityView: CameraView = { center: config.center, zoom: CITY_ZOOM };
   let scene: MapScene | undefined;
   let isMovedByUser = false;
 
@@ -54,7 +68,7 @@ export function createCameraController(map: MapLibreMap, config: BasemapConfig):
   }
 
   /** Points far from the city, such as a rider who is abroad, are left out. */
-  function resolveView(camera: MapCamera, insets: MapInsets): Parameters<typeof map.easeTo>[0] {
+  function resolveView(camera: MapCamera, insets: MapInsets): CameraView {
     const points = (camera.type === 'fit' ? camera.points : [camera.center])
       .map(toLngLat)
       .filter((point) => panBounds.contains(point));
@@ -63,26 +77,46 @@ export function createCameraController(map: MapLibreMap, config: BasemapConfig):
     const { x, y } = getFitPadding(insets);
     const bounds = points.reduce((result, point) => result.extend(point), new LngLatBounds());
     const padding = { top: y, right: x, bottom: y, left: x };
-    return map.cameraForBounds(bounds, { padding, maxZoom: camera.maxZoom }) ?? cityView;
+    return { ...cityView, ...map.cameraForBounds(bounds, { padding, maxZoom: camera.maxZoom }) };
   }
 
-  function moveCamera(camera: MapCamera | null, insets: MapInsets, isAnimated: boolean): void {
-    map.easeTo({
-      ...(camera ? resolveView(camera, insets) : cityView),
-      offset: getFreeAreaOffset(insets),
-      duration: isAnimated ? MOVE_DURATION_MS : 0,
-    });
+  function getFreeAreaCenter(insets: MapInsets): Point {
+    return map.project(map.getCenter()).add(getFreeAreaOffset(insets));
+  }
+
+  function isShowing({ center, zoom }: CameraView, insets: MapInsets): boolean {
+    return (
+      !map.isMoving() &&
+      Math.abs(zoom - map.getZoom()) < MIN_ZOOM_CHANGE &&
+      map.project(center).dist(getFreeAreaCenter(insets)) < MIN_PAN_PX
+    );
+  }
+
+  function moveCamera(view: CameraView, insets: MapInsets, duration: number): void {
+    map.easeTo({ ...view, offset: getFreeAreaOffset(insets), duration });
+  }
+
+  function postCameraIdle(): void {
+    if (!scene) return;
+    const center = toLatLon(map.unproject(getFreeAreaCenter(scene.insets)));
+    postToHost({ type: 'cameraIdle', center, zoom: map.getZoom() });
   }
 
   function render(nextScene: MapScene): void {
     const previousScene = scene;
     scene = nextScene;
     const { camera, insets, appearance } = scene;
-    if (!previousScene) return moveCamera(camera, insets, false);
-    if (camera !== previousScene.camera && camera) isMovedByUser = false;
-    const hasChanged = camera !== previousScene.camera || insets !== previousScene.insets;
-    if (camera && hasChanged && !isMovedByUser) {
-      moveCamera(camera, insets, !appearance.isMotionReduced);
+    if (!previousScene)
+      return moveCamera(camera ? resolveView(camera, insets) : cityView, insets, 0);
+    if (camera === previousScene.camera && insets === previousScene.insets) return;
+
+    if (camera && camera !== previousScene.camera) isMovedByUser = false;
+    const view = camera && !isMovedByUser && resolveView(camera, insets);
+    if (view && !isShowing(view, insets)) {
+      moveCamera(view, insets, appearance.isMotionReduced ? 0 : MOVE_DURATION_MS);
+    } else if (insets !== previousScene.insets) {
+      // The free area's centre has moved over a still map.
+      postCameraIdle();
     }
   }
 
@@ -90,7 +124,9 @@ export function createCameraController(map: MapLibreMap, config: BasemapConfig):
     // A hidden tab has no size; its map keeps the last one.
     if (container.clientWidth === 0 || container.clientHeight === 0) return;
     map.resize();
-    if (scene?.camera && !isMovedByUser) moveCamera(scene.camera, scene.insets, false);
+    if (scene?.camera && !isMovedByUser) {
+      moveCamera(resolveView(scene.camera, scene.insets), scene.insets, 0);
+    }
   }
 
   map.on('movestart', ({ originalEvent }) => {
@@ -98,13 +134,7 @@ export function createCameraController(map: MapLibreMap, config: BasemapConfig):
     isMovedByUser = true;
     postToHost({ type: 'userMove' });
   });
-  map.on('moveend', () => {
-    if (!scene) return;
-    const [offsetX, offsetY] = getFreeAreaOffset(scene.insets);
-    const { x, y } = map.project(map.getCenter());
-    const center = toLatLon(map.unproject([x + offsetX, y + offsetY]));
-    postToHost({ type: 'cameraIdle', center, zoom: map.getZoom() });
-  });
+  map.on('moveend', postCameraIdle);
 
   return { render, resize };
 }

@@ -25,6 +25,7 @@ async function startPage(): Promise<void> {
       resolve();
     });
   });
+  window.onerror = null;
   postToHost({ type: 'ready' });
 
   const archive = new PMTiles(createHostTileSource());

@@ -51,6 +51,7 @@ function styleDocument({ appearance, insets }: MapScene): void {
   for (const name of ['land', 'label', 'surface', 'text', 'rider'] as const) {
     root.style.setProperty(`--${name}`, palette[name]);
   }
+  root.style.setProperty('--font-scale', String(appearance.fontScale));
   root.style.setProperty('--inset-left', `${insets.left}px`);
   root.style.setProperty('--inset-bottom', `${insets.bottom}px`);
 }
@@ -103,8 +104,11 @@ export function createMapView(config: BasemapConfig, initialScene: MapScene): Ma
       map.setStyle(createStyle(config, scene));
     } else {
       for (const { id, sceneKeys, getData } of SCENE_SOURCES) {
-        if (sceneKeys.some((key) => scene[key] !== styledScene[key])) {
-          map.getSource<GeoJSONSource>(id)?.setData(getData(scene));
+        if (sceneKeys.every((key) => scene[key] === styledScene[key])) continue;
+        const data = getData(scene);
+        // New data redraws the whole map, which a marker's small move does not need.
+        if (JSON.stringify(data) !== JSON.stringify(getData(styledScene))) {
+          map.getSource<GeoJSONSource>(id)?.setData(data);
         }
       }
     }

@@ -11,6 +11,7 @@
 .vehicle-button,
 .vehicle-halo,
 .vehicle-body,
+.vehicle-body::before,
 .vehicle-arrow,
 .vehicle-disc,
 .vehicle-premium {
@@ -109,9 +110,18 @@
 
 .vehicle-body {
   filter: drop-shadow(0 1px 2.5px rgb(0 0 0 / 35%));
-  transition:
-    opacity 600ms,
-    transform 200ms;
+  transition: transform 200ms;
+}
+
+/* Keeps the route's line from showing through a faded disc. */
+.vehicle-body::before {
+  --size: 36px;
+  content: '';
+  background: var(--surface);
+}
+
+.vehicle-body > * {
+  transition: opacity 600ms;
 }
 
 .vehicle-disc {
@@ -159,12 +169,12 @@
   opacity: 0.28;
 }
 
-.is-faded .vehicle-body {
-  opacity: 0.6;
+.is-faded .vehicle-body > *,
+.is-dimmed .vehicle-body > * {
+  opacity: 0.55;
 }
 
 .is-dimmed .vehicle-body {
-  opacity: 0.55;
   transform: scale(0.75);
 }
 
@@ -201,7 +211,7 @@
     var(--shadow);
   color: var(--text);
   font:
-    600 12px/26px 'Inter SemiBold',
+    600 calc(12px * var(--font-scale)) / 26px 'Inter SemiBold',
     sans-serif;
   white-space: nowrap;
 }

@@ -51,7 +51,7 @@ function createCasingLayer(road: RoadStyle, palette: Palette): LayerSpecificatio
     minzoom: road.casingMinZoom,
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
-      'line-color': road.color === 'motorway' ? palette.motorwayCasing : palette.casing,
+      'line-color': palette[`${road.color}Casing`],
       'line-width': interpolateByZoom(stops),
     },
   };

@@ -10,7 +10,7 @@ import {
   STACKED_PILL_AREA_IMAGE_ID,
 } from './images';
 import { getLineColor, getMutedLineColor, getPalette } from './palette';
-import { getStopLabel, isOnHorizontalLine } from './stopLabels';
+import { getStopLabel, getStopLabelPlacement } from './stopLabels';
 
 /** Stops get a dot, and later a name, from the zoom at which they are typically this far apart. */
 const STOP_DOT_SPACING_PX = 11;
@@ -66,7 +66,7 @@ function getStopData({ stops, appearance }: MapScene): FeatureCollection {
       createPoint(stop, {
         id: stop.id,
         name: getStopLabel(stops, index),
-        isOnHorizontalLine: isOnHorizontalLine(stops, index),
+        labelPlacement: getStopLabelPlacement(stops, index),
         color: getLineColor(stop.color, palette),
         isSelected: stop.isSelected,
         dotZoom: stop.isSelected ? 0 : Math.min(dotZoom, MAX_STOP_LABEL_ZOOM),
@@ -76,17 +76,21 @@ function getStopData({ stops, appearance }: MapScene): FeatureCollection {
   );
 }
 
+/** The position is rounded to about 10 m, so that the data changes less often than a location. */
+function createMarkerArea({ lat, lon }: LatLon, imageId: string): Feature {
+  return createPoint({ lat: Number(lat.toFixed(4)), lon: Number(lon.toFixed(4)) }, { imageId });
+}
+
 function getMarkerData({ vehicles, pins, rider }: MapScene): FeatureCollection {
   return createCollection([
     ...vehicles.map((vehicle) =>
-      createPoint(vehicle, {
-        imageId: isHorizontalBearing(vehicle.bearing)
-          ? STACKED_PILL_AREA_IMAGE_ID
-          : SIDE_PILL_AREA_IMAGE_ID,
-      }),
+      createMarkerArea(
+        vehicle,
+        isHorizontalBearing(vehicle.bearing) ? STACKED_PILL_AREA_IMAGE_ID : SIDE_PILL_AREA_IMAGE_ID,
+      ),
     ),
     ...[...pins, ...(rider ? [rider] : [])].map((point) =>
-      createPoint(point, { imageId: MARKER_AREA_IMAGE_ID }),
+      createMarkerArea(point, MARKER_AREA_IMAGE_ID),
     ),
   ]);
 }

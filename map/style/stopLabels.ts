@@ -9,9 +9,16 @@ function getNeighbours(stops: readonly MapStop[], index: number): MapStop[] {
   return [stops[index + 1], stops[index - 1]].filter((stop) => stop?.color === stops[index].color);
 }
 
-export function isOnHorizontalLine(stops: readonly MapStop[], index: number): boolean {
-  const [neighbour] = getNeighbours(stops, index);
-  return neighbour !== undefined && isHorizontalBearing(measureBearing(stops[index], neighbour));
+/** Returns where a stop's label is clear of the lines that pass through the stop. */
+export function getStopLabelPlacement(
+  stops: readonly MapStop[],
+  index: number,
+): 'side' | 'stacked' | 'diagonal' {
+  const stop = stops[index];
+  const isInterchange = stops.some(({ name, color }) => name === stop.name && color !== stop.color);
+  if (isInterchange) return 'diagonal';
+  const [from = stop, to = stop] = getNeighbours(stops, index);
+  return isHorizontalBearing(measureBearing(from, to)) ? 'stacked' : 'side';
 }
 
 /**

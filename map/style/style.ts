@@ -71,9 +71,9 @@ export function createStyle(config: BasemapConfig, scene: MapScene): StyleSpecif
     layers: [
       ...createGroundLayers(palette, config.hillshadeUrl !== null),
       ...createRoadLayers(palette),
-      ...createLineLabelLayers(palette),
       ...createEdgeLayers(palette),
       ...createTransitLayers(palette),
+      ...createLineLabelLayers(palette),
       ...createPlaceLabelLayers(palette),
       ...createTransitLabelLayers(palette),
     ],

@@ -51,13 +51,21 @@ function getStopSize(sizes: number[], selectedSize: number): ExpressionSpecifica
   return interpolateByZoom(stops, 1);
 }
 
-/** Puts a stop's name `offset` ems to either side of its line. */
+/** Returns the positions to try for a stop's name, `offset` ems from the stop. */
 function getLabelAnchors(offset: number): ExpressionSpecification {
+  const step = offset * 0.9;
+  const diagonal = [
+    ...['bottom-left', [step, -step], 'top-left', [step, step]],
+    ...['bottom-right', [-step, -step], 'top-right', [-step, step]],
+  ];
   return [
-    'case',
-    ['get', 'isOnHorizontalLine'],
-    ['literal', ['top', [0, offset * 0.85], 'bottom', [0, -offset * 0.85]]],
+    'match',
+    ['get', 'labelPlacement'],
+    'side',
     ['literal', ['left', [offset, 0], 'right', [-offset, 0]]],
+    'stacked',
+    ['literal', ['top', [0, offset], 'bottom', [0, -offset], ...diagonal]],
+    ['literal', diagonal],
   ];
 }
 

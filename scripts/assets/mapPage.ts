@@ -17,6 +17,9 @@ const CONTENT_SECURITY_POLICY = [
   'connect-src data:',
 ].join('; ');
 
+/** Reports a WebView that is too old to run the bundle. The page removes it once it has started. */
+const STARTUP_ERROR_HANDLER = `onerror = function () { ReactNativeWebView.postMessage('{"type":"failed"}') }`;
+
 /** Returns one HTML document with the page's code, styles, fonts and relief image inline. */
 export async function buildMapPage(
   { attribution, bounds, center }: BasemapMetadata,
@@ -49,6 +52,7 @@ export async function buildMapPage(
 </head>
 <body>
 <div id="map"></div>
+<script>${STARTUP_ERROR_HANDLER}</script>
 <script>${getOutput('.js')}</script>
 </body>
 </html>

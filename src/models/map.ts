@@ -64,6 +64,8 @@ export interface MapInsets {
 export interface MapAppearance {
   isDark: boolean;
   isMotionReduced: boolean;
+  /** Multiplies the text size of the vehicles' labels. */
+  fontScale: number;
   /** BCP 47 tag of the labels' language. */
   language: string;
   /** The map's accessible name. */

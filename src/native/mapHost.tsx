@@ -61,7 +61,7 @@ function MapWebView({ ref, onMessage, onTerminate }: MapHostProps) {
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}
-      // Android would scale the labels' text with the system font, but not their pills.
+      // The page applies the system font scale itself, up to a limit.
       textZoom={100}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../constants/theme';
@@ -13,6 +13,7 @@ import { createMapBridge } from '../../services/map/mapBridge';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
+const MAX_LABEL_FONT_SCALE = 1.2;
 const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface TransitMapProps extends Partial<Omit<MapScene, 'appearance'>> {
@@ -44,6 +45,7 @@ export function TransitMap({
   const { mapHost } = useAdapters();
   const { isDark, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
   const styles = useStyles();
   const page = useMapPage();
   const [{ attachHost, setScene, receiveMessage }] = useState(() =>
@@ -53,7 +55,7 @@ export function TransitMap({
   // The bridge sends only the properties whose value has changed.
   useEffect(() => {
     const title = t('transitMap.title');
-    const appearance = { isDark, isMotionReduced, language: i18n.language, title };
+    const appearance = { isDark, isMotionReduced, fontScale, language: i18n.language, title };
     setScene({ appearance, insets, lines, stops, vehicles, pins, rider, camera });
   });
 
