@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { App } from '../../app/App';
@@ -17,8 +17,8 @@ export let catalogue: Catalogue;
 let runningServices: Services | undefined;
 
 /** Unmounts the app, as when the system ends its process. */
-export function closeApp() {
-  cleanup();
+export async function closeApp() {
+  await cleanupAsync();
   runningServices?.queryClient.clear();
 }
 

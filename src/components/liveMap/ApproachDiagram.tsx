@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { opacity, radii } from '../../constants/theme';
+import { useRouteLineColor } from '../../hooks/useRouteLineColor';
 import type { RouteView } from '../../hooks/useRouteView';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { DirectionStop } from '../../models/catalogue';
 import { layOutApproach } from '../../services/activity/approachLayout';
-import { getRouteColor } from '../../utils/color';
 import { VehicleIcon } from '../route/VehicleIcon';
 
 const MARKER_SIZE = 28;
@@ -44,7 +44,7 @@ export function ApproachDiagram({
   riderStop: DirectionStop;
 }) {
   const styles = useStyles();
-  const color = getRouteColor(view.route);
+  const color = useRouteLineColor(view.route);
   const { stopFractions, vehicles } = layOutApproach(
     view.direction.stopDistancesM,
     riderStop.index,

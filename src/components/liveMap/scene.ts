@@ -7,6 +7,7 @@ import type { CatalogueIndex, DirectionStop } from '../../models/catalogue';
 import type { MapScene, MapStop, MapVehicle } from '../../models/map';
 import type { Shape } from '../../models/shape';
 import { sliceShape } from '../../services/geometry/shape';
+import { searchRoutes } from '../../services/search/searchRoutes';
 import { getRouteColor } from '../../utils/color';
 import { createVehicleMarker, getGlidePath } from '../map/vehicleMarkers';
 
@@ -30,7 +31,7 @@ function createMapStops(
 
 /** The rail lines and their stations, which orient the rider while no route is selected. */
 export function createNetworkLayers(index: CatalogueIndex): RouteLayers {
-  const railRoutes = index.network.routes.filter((route) => route.mode === 'metro');
+  const railRoutes = searchRoutes(index, '', 'metro');
   return {
     lines: railRoutes.map((route) => ({
       id: route.id,
