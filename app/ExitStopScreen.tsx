@@ -13,7 +13,6 @@ import { ExitStopOption } from '../src/components/trip/ExitStopOption';
 import { spacing } from '../src/constants/theme';
 import { useActiveTrip, useChooseExitStop } from '../src/hooks/useActiveTrip';
 import { setExitStop, useTripStore } from '../src/stores/tripStore';
-import { getRouteColor } from '../src/utils/color';
 
 export function ExitStopScreen() {
   const { t } = useTranslation();
@@ -64,7 +63,7 @@ export function ExitStopScreen() {
           <CardRow isFirst={index === 0} isLast={stop === lastStop} hasDivider={false}>
             <ExitStopOption
               name={stop.name}
-              color={getRouteColor(route)}
+              route={route}
               distanceM={stop.distanceAlongM - (position?.distanceAlongM ?? 0)}
               isLast={stop === lastStop}
               isSelected={stop === exitStop}

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { getIsAppActive } from '../src/hooks/useIsAppActive';
 import { i18n } from '../src/i18n';
 import type { Adapters } from '../src/models/adapters';
 import type { ApiClient } from '../src/services/api/client';
@@ -21,6 +22,7 @@ export function createSharingEngine(
     store: useTripStore,
     t: i18n.t,
     getCatalogue,
+    isAppActive: getIsAppActive,
     onServerChange: () => void queryClient.invalidateQueries(),
   });
   useSessionStore.subscribe(({ user }, previous) => {

@@ -6,6 +6,10 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+export function getIsAppActive(): boolean {
+  return AppState.currentState !== 'background';
+}
+
 export function useIsAppActive(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(subscribeToAppState, getIsAppActive);
 }

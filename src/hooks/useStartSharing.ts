@@ -14,6 +14,7 @@ import { useAdapters } from './useAdapters';
 import { useRefreshLocationPermission } from './useRiderLocation';
 import { useServices } from './useServices';
 import { useRequireSignIn } from './useSignIn';
+import { useTrackingActions } from './useTripTracking';
 
 function useShowStartFailure(): (failure: StartFailure) => void {
   const { t } = useTranslation();
@@ -75,17 +76,20 @@ export function useStartSharing(): {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const startTrip = useStartTrip();
+  const { resume } = useTrackingActions();
   const isStarting = useSharingFlowStore((state) => state.isStarting);
 
   const startSharing = useCallback(
     ({ routeId, directionId }: TripTarget) =>
       requireSignIn(() => {
         const { session, hasSeenIntro } = useTripStore.getState();
-        if (session) setConflictingTarget({ routeId, directionId });
+        const { trip } = session ?? {};
+        if (trip?.routeId === routeId && trip.directionId === directionId) void resume();
+        else if (trip) setConflictingTarget({ routeId, directionId });
         else if (hasSeenIntro) void startTrip({ routeId, directionId });
         else navigation.navigate('ShareIntro', { routeId, directionId });
       }),
-    [navigation, requireSignIn, startTrip],
+    [navigation, requireSignIn, resume, startTrip],
   );
   return { startSharing, isStarting };
 }

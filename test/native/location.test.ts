@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 import { createServices } from '../../app/createServices';
 import { createFakeNotifier } from '../../dev/adapters/fakeNotifier';
@@ -105,6 +106,7 @@ describe('the background task, with no screen mounted', () => {
   let catalogue;
 
   beforeAll(async () => {
+    AppState.currentState = 'background';
     server = await startDevServer();
     catalogue = await server.guestApi.getCatalogue('');
   });

@@ -39,7 +39,7 @@ export function IdentityCard({ user }: { user: User }) {
           )}
         </View>
         <IconButton
-          icon="pencil"
+          icon="create-outline"
           label={t('profile.name.title')}
           onPress={() => navigation.navigate('EditName')}
         />

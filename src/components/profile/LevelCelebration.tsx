@@ -9,7 +9,8 @@ import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { useSessionStore } from '../../stores/sessionStore';
 import { AppText } from '../common/AppText';
 
-const CELEBRATION_DURATION_MS = 3_500;
+const CELEBRATION_DURATION_MS = 3_000;
+const BACKDROP_OPACITY = 0.5;
 const RAY_COUNT = 12;
 const RAY_COLORS: ColorName[] = ['accent', 'live', 'danger'];
 
@@ -20,6 +21,7 @@ function CelebrationCard({ level, onFinish }: { level: number; onFinish: (level:
   const styles = useStyles();
   const title = t('trip.levelUp.title', { level });
   const entrance = useSharedValue(0);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: entrance.get() * BACKDROP_OPACITY }));
   const cardStyle = useAnimatedStyle(() => ({
     opacity: entrance.get(),
     transform: [{ scale: 0.8 + entrance.get() * 0.2 }],
@@ -38,6 +40,7 @@ function CelebrationCard({ level, onFinish }: { level: number; onFinish: (level:
 
   return (
     <View style={styles.overlay}>
+      <Animated.View style={[styles.backdrop, backdropStyle]} />
       <Animated.View style={[styles.card, cardStyle]}>
         <View aria-hidden style={styles.emblem}>
           <Animated.View style={[styles.rays, raysStyle]}>
@@ -100,6 +103,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: spacing.xl,
     pointerEvents: 'none',
   },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   card: {
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
+import { useRouteLineColor } from '../../hooks/useRouteLineColor';
 import { createStylesHook } from '../../hooks/useTheme';
+import type { Route } from '../../models/api';
 import { formatDistance } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -10,7 +12,7 @@ import { TimelineTrack } from '../routeDetail/TimelineTrack';
 
 interface ExitStopOptionProps {
   name: string;
-  color: string;
+  route: Route;
   distanceM: number;
   isLast: boolean;
   isSelected: boolean;
@@ -20,13 +22,14 @@ interface ExitStopOptionProps {
 /** One stop ahead of the rider, on a vertical line in the route's colour. */
 export function ExitStopOption({
   name,
-  color,
+  route,
   distanceM,
   isLast,
   isSelected,
   onPress,
 }: ExitStopOptionProps) {
   const styles = useStyles();
+  const color = useRouteLineColor(route);
   return (
     <Touchable
       role="radio"

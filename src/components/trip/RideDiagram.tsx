@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
-import { MODE_ICONS } from '../../constants/icons';
-import { radii, shadows } from '../../constants/theme';
+import { radii } from '../../constants/theme';
+import { useRouteLineColor } from '../../hooks/useRouteLineColor';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { Route } from '../../models/api';
-import { getRouteColor, getTextColorOn } from '../../utils/color';
 import { Icon } from '../common/Icon';
+import { VehicleIcon } from '../route/VehicleIcon';
 
 const MAX_DOT_COUNT = 9;
+const MARKER_SIZE = 30;
 
 interface RideDiagramProps {
   route: Route;
@@ -19,23 +20,27 @@ interface RideDiagramProps {
 /** A decorative strip: the vehicle, the stops ahead, and a flag where the rider gets off. */
 export function RideDiagram({ route, intermediateStopCount, hasExitStop }: RideDiagramProps) {
   const styles = useStyles();
-  const color = getRouteColor(route);
+  const color = useRouteLineColor(route);
   const dotCount = Math.min(intermediateStopCount, MAX_DOT_COUNT);
   return (
     <View aria-hidden style={styles.diagram}>
       <View style={[styles.line, { backgroundColor: color }]} />
-      <View style={[styles.marker, styles.vehicle, { backgroundColor: color }]}>
-        <Icon name={MODE_ICONS[route.mode]} size={14} hexColor={getTextColorOn(color)} />
-      </View>
+      <VehicleIcon route={route} type="trip" size={MARKER_SIZE} />
       {Array.from({ length: dotCount }, (_, index) => (
         <View key={index} style={[styles.dot, { borderColor: color }]} />
       ))}
       {hasExitStop ? (
-        <View style={[styles.marker, styles.flag]}>
+        <View style={styles.flag}>
           <Icon name="flag" size={14} color="onInverse" />
         </View>
       ) : (
-        <View style={[styles.terminal, { borderColor: color }]} />
+        <View
+          style={[
+            styles.terminal,
+            { borderColor: color },
+            dotCount < intermediateStopCount && styles.hidden,
+          ]}
+        />
       )}
     </View>
   );
@@ -50,17 +55,17 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: 22,
   },
   line: { position: 'absolute', left: 2, right: 8, height: 5, borderRadius: radii.pill },
-  marker: {
-    width: 30,
-    height: 30,
+  flag: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    backgroundColor: colors.inverse,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.surface,
   },
-  vehicle: shadows.low,
-  flag: { backgroundColor: colors.inverse },
+  hidden: { opacity: 0 },
   dot: {
     width: 11,
     height: 11,

@@ -7,36 +7,46 @@ import { radii, spacing } from '../../constants/theme';
 import type { ActiveTrip } from '../../hooks/useActiveTrip';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { createStylesHook } from '../../hooks/useTheme';
-import type { DirectionStop } from '../../models/catalogue';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { Touchable } from '../common/Touchable';
 import { RideDiagram } from './RideDiagram';
 
-function ExitStopRow({
-  exitStop,
-  stopsLeft,
-}: {
-  exitStop: DirectionStop | null;
-  stopsLeft: number;
-}) {
+function ExitStopRow({ activeTrip, stopsLeft }: { activeTrip: ActiveTrip; stopsLeft: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const countdown =
-    stopsLeft > 0 ? t('trip.riding.stopsLeft', { count: stopsLeft }) : t('trip.riding.exitReached');
+  const lineCount = useIsCompact() ? 1 : 2;
+  const { exitStop, session } = activeTrip;
+  const isNear = exitStop !== null && session.isExitAlertShown;
+
+  let detail: string = t('trip.riding.chooseExitHint');
+  if (exitStop && stopsLeft <= 0) detail = t('trip.riding.exitReached');
+  else if (isNear) detail = t('trip.exitAlert.title');
+  else if (exitStop) detail = t('trip.riding.stopsLeft', { count: stopsLeft });
+
   return (
-    <Touchable onPress={() => navigation.navigate('ExitStop')} style={styles.exitRow}>
-      <Icon name={exitStop ? 'notifications' : 'notifications-outline'} color="accent" />
+    <Touchable
+      onPress={() => navigation.navigate('ExitStop')}
+      style={[styles.exitRow, isNear && styles.nearExitRow]}
+    >
+      <Icon
+        name={exitStop ? 'notifications' : 'notifications-outline'}
+        color={isNear ? 'warning' : 'accent'}
+      />
       <View style={styles.grow}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="detailStrong" numberOfLines={2}>
           {exitStop
             ? t('trip.riding.exitAt', { stop: exitStop.name })
             : t('trip.riding.chooseExit')}
         </AppText>
-        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-          {exitStop ? countdown : t('trip.riding.chooseExitHint')}
+        <AppText
+          variant="detail"
+          color={isNear ? 'warning' : 'textSecondary'}
+          numberOfLines={lineCount}
+        >
+          {detail}
         </AppText>
       </View>
       <Icon name="chevron-forward" size={16} color="textSecondary" />
@@ -71,7 +81,7 @@ export function RidingPanel({ activeTrip }: { activeTrip: ActiveTrip }) {
         intermediateStopCount={Math.max(0, stopsLeft - 1)}
         hasExitStop={exitStop !== null}
       />
-      <ExitStopRow exitStop={exitStop} stopsLeft={stopsLeft} />
+      <ExitStopRow activeTrip={activeTrip} stopsLeft={stopsLeft} />
       {!isCompact && (
         <View style={styles.points}>
           <View style={styles.pointsLabels}>
@@ -107,6 +117,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.fill,
   },
+  nearExitRow: { backgroundColor: colors.warningTint },
   points: { gap: 6 },
   pointsLabels: { flexDirection: 'row', gap: spacing.sm },
 }));

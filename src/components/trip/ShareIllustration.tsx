@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MODE_ICONS } from '../../constants/icons';
-import { radii, shadows, spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
+import { useRouteLineColor } from '../../hooks/useRouteLineColor';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { Route } from '../../models/api';
-import { getRouteColor, getTextColorOn } from '../../utils/color';
 import { Icon } from '../common/Icon';
 import { Pill } from '../common/Pill';
+import { VehicleIcon } from '../route/VehicleIcon';
 
 const WAITING_RIDER_ICONS = ['person', 'people', 'person'] as const;
 const HALO_SIZE = 84;
@@ -16,14 +16,14 @@ const HALO_SIZE = 84;
 export function ShareIllustration({ route }: { route: Route }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const color = getRouteColor(route);
+  const color = useRouteLineColor(route);
   return (
     <View aria-hidden style={styles.scene}>
       <View style={[styles.line, { backgroundColor: color }]} />
       <View style={styles.column}>
         <View style={[styles.halo, { backgroundColor: color }]} />
-        <View style={[styles.vehicle, { backgroundColor: color }]}>
-          <Icon name={MODE_ICONS[route.mode]} size={26} hexColor={getTextColorOn(color)} />
+        <View style={styles.vehicle}>
+          <VehicleIcon route={route} type="trip" size={54} />
         </View>
         <View style={styles.label}>
           <Pill icon="radio" tone="live" label={t('trip.intro.markerLabel')} />
@@ -56,17 +56,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   line: { position: 'absolute', left: 0, right: 0, top: 82, height: 8 },
   column: { alignItems: 'center', justifyContent: 'center' },
   halo: { width: HALO_SIZE, height: HALO_SIZE, borderRadius: radii.pill, opacity: 0.18 },
-  vehicle: {
-    position: 'absolute',
-    width: 54,
-    height: 54,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 3,
-    borderColor: colors.onButton,
-    ...shadows.medium,
-  },
+  vehicle: { position: 'absolute' },
   label: { position: 'absolute', bottom: HALO_SIZE + spacing.xs, width: 120, alignItems: 'center' },
   rider: {
     position: 'absolute',

@@ -15,7 +15,7 @@ export const profile = {
   guest: {
     title: 'Help whoever is waiting',
     message: 'With a free account you make the map together with all of Monterrey.',
-    report: 'Report buses and share your trip',
+    report: 'Report and share your trip',
     points: 'Earn points and level up',
     favourites: 'Save your favourite routes',
     register: 'Create account',

@@ -26,7 +26,7 @@ export const trip = {
   allowBackground: 'Change',
   resume: 'Resume',
   intro: {
-    title: 'Your trip shows everyone where it is',
+    title: "Let everyone know it's on its way",
     markerLabel: 'Live',
     anonymousTitle: 'Nobody knows it is you',
     anonymous: 'Others see only a marker on the route, without your name or exact location.',
@@ -59,7 +59,7 @@ export const trip = {
     chooseExit: 'Where do you get off?',
     chooseExitHint: "We'll tell you before you arrive.",
     exitAt: 'Get off at {{stop}}',
-    stopsLeft_one: "It's the next one. Get ready.",
+    stopsLeft_one: "1 stop to go. We'll tell you.",
     stopsLeft_other: "{{count}} stops to go. We'll tell you.",
     exitReached: 'You have arrived.',
     points: 'Points for this trip',

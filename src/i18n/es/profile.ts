@@ -15,7 +15,7 @@ export const profile = {
   guest: {
     title: 'Ayuda a quien espera',
     message: 'Con una cuenta gratis haces el mapa junto con todo Monterrey.',
-    report: 'Reporta camiones y comparte tu viaje',
+    report: 'Reporta y comparte tu viaje',
     points: 'Gana puntos y sube de nivel',
     favourites: 'Guarda tus rutas favoritas',
     register: 'Crear cuenta',

@@ -26,12 +26,12 @@ export const trip = {
   allowBackground: 'Cambiar',
   resume: 'Reanudar',
   intro: {
-    title: 'Tu viaje les dice a todos por dónde viene',
+    title: 'Avísales a todos que ahí viene',
     markerLabel: 'En vivo',
     anonymousTitle: 'Nadie sabe que eres tú',
     anonymous: 'Solo se ve un punto sobre la ruta, sin tu nombre ni tu ubicación exacta.',
     pointsTitle: 'Ganas 1 punto por minuto',
-    points: 'Hasta {{max}} por viaje. Lo detienes cuando quieras.',
+    points: 'Hasta {{max}} por viaje. Paras cuando quieras.',
     backgroundTitle: 'Funciona desde tu bolsillo',
     background:
       'Ahí Viene usa tu ubicación para mostrar el vehículo en el mapa, incluso con la app cerrada o sin usar, solo hasta que termine el viaje. Elige «Permitir siempre».',
@@ -59,7 +59,7 @@ export const trip = {
     chooseExit: '¿Dónde te bajas?',
     chooseExitHint: 'Te avisamos antes de llegar.',
     exitAt: 'Bajas en {{stop}}',
-    stopsLeft_one: 'Es la siguiente. Prepárate.',
+    stopsLeft_one: 'Falta 1 parada. Te avisamos antes.',
     stopsLeft_other: 'Faltan {{count}} paradas. Te avisamos antes.',
     exitReached: 'Ya llegaste.',
     points: 'Puntos de este viaje',

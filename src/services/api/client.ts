@@ -49,6 +49,14 @@ export function createApiClient(options: HttpOptions) {
     getTrip: (tripId: string) => send<Trip>({ url: `/trips/${tripId}` }),
     sendTripPosition: (tripId: string, request: PositionRequest) =>
       post<Trip>(`/trips/${tripId}/positions`, request),
+    /** Resolves to undefined while the trip is active, which saves the body of each response. */
+    sendTripPositionMinimal: async (tripId: string, data: PositionRequest) =>
+      (await send<Trip | ''>({
+        method: 'POST',
+        url: `/trips/${tripId}/positions`,
+        headers: { Prefer: 'return=minimal' },
+        data,
+      })) || undefined,
     stopTrip: (tripId: string, elapsedSeconds?: number) =>
       post<Trip>(`/trips/${tripId}/stop`, { elapsedSeconds }),
 

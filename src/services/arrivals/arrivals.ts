@@ -66,7 +66,7 @@ function createArrival(vehicle: Vehicle, query: ArrivalQuery): Arrival {
 }
 
 function getSortValue(arrival: Arrival): number {
-  if (arrival.status === 'incoming') return arrival.estimate.expectedSeconds;
+  if (arrival.status === 'incoming') return arrival.estimate.earliestSeconds;
   return arrival.status === 'no_rider_stop' ? arrival.vehicle.distanceAlongM : arrival.distanceM;
 }
 

@@ -21,6 +21,7 @@ export interface TripEngineOptions {
   store: StoreApi<TripState>;
   t: TFunction;
   getCatalogue: () => CatalogueIndex;
+  isAppActive: () => boolean;
   /** Called when the server has started or finished a trip, which changes markers and points. */
   onServerChange: () => void;
 }
@@ -32,8 +33,8 @@ export type TripEngine = ReturnType<typeof createTripEngine>;
  * location handler. Only `start` rejects.
  */
 export function createTripEngine(options: TripEngineOptions) {
-  const { api, location, notifier, store, t, getCatalogue, onServerChange } = options;
-  const server = createServerSync({ api, store, onFinish: handleFinish });
+  const { api, location, notifier, store, t, getCatalogue, isAppActive, onServerChange } = options;
+  const server = createServerSync({ api, store, isAppActive, onFinish: handleFinish });
   const uploader = createUploader(server.sendPosition);
   const updateTracking = createTracker({
     location,

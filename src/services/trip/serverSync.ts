@@ -8,18 +8,19 @@ import { applyTrip, createSession, getElapsedSeconds } from './session';
 
 export type TripApi = Pick<
   ApiClient,
-  'startTrip' | 'getTrip' | 'sendTripPosition' | 'stopTrip' | 'getUser'
+  'startTrip' | 'getTrip' | 'sendTripPosition' | 'sendTripPositionMinimal' | 'stopTrip' | 'getUser'
 >;
 
 interface ServerSyncOptions {
   api: TripApi;
   store: StoreApi<TripState>;
+  isAppActive: () => boolean;
   /** Called when the server reports a trip as finished; with null when it no longer knows it. */
   onFinish: (trip: Trip | null) => Promise<void>;
 }
 
 /** Resolves to null when the server does not know the trip. */
-async function requestTrip(request: Promise<Trip>): Promise<Trip | null> {
+async function requestTrip<Result>(request: Promise<Result>): Promise<Result | null> {
   try {
     return await request;
   } catch (error) {
@@ -29,7 +30,7 @@ async function requestTrip(request: Promise<Trip>): Promise<Trip | null> {
 }
 
 /** Keeps the stored trip in step with the server. No function rejects: a later call retries. */
-export function createServerSync({ api, store, onFinish }: ServerSyncOptions) {
+export function createServerSync({ api, store, isAppActive, onFinish }: ServerSyncOptions) {
   async function applyResponse(tripId: string, trip: Trip | null): Promise<void> {
     const { session } = store.getState();
     if (session?.trip.id !== tripId) return;
@@ -86,7 +87,14 @@ export function createServerSync({ api, store, onFinish }: ServerSyncOptions) {
       const tripId = store.getState().session?.trip.id;
       if (tripId === undefined) return false;
       try {
-        await applyResponse(tripId, await requestTrip(api.sendTripPosition(tripId, request)));
+        // With the screen off nobody reads the points, so only the end of the trip matters.
+        const trip = await requestTrip(
+          isAppActive()
+            ? api.sendTripPosition(tripId, request)
+            : api.sendTripPositionMinimal(tripId, request),
+        );
+        if (trip === undefined) store.setState({ isUploadFailing: false });
+        else await applyResponse(tripId, trip);
         return true;
       } catch {
         store.setState({ isUploadFailing: true });

@@ -33,8 +33,14 @@ export function createTracker({ location, getNotice, onPosition, onModeChange }:
     return 'foreground';
   }
 
+  /** An earlier registration may still run, which would share a trip that is shown as paused. */
+  async function handleFailure(): Promise<TrackingMode> {
+    await location.stopBackgroundUpdates().catch(() => undefined);
+    return 'off';
+  }
+
   return function updateTracking(): Promise<void> {
-    lastUpdate = lastUpdate.then(applyMode).then(onModeChange, () => onModeChange('off'));
+    lastUpdate = lastUpdate.then(applyMode).catch(handleFailure).then(onModeChange);
     return lastUpdate;
   };
 }

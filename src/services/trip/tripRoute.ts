@@ -1,7 +1,6 @@
 import type { DirectionId, Route, RouteDirection } from '../../models/api';
-import type { DirectionStop } from '../../models/catalogue';
+import type { DirectionStop, CatalogueIndex } from '../../models/catalogue';
 import type { Shape } from '../../models/shape';
-import type { CatalogueIndex } from '../../models/catalogue';
 
 export interface TripTarget {
   routeId: string;

@@ -41,6 +41,7 @@ export function launchEngine(storageEntries = new Map<string, string>()) {
   const api = {
     startTrip: jest.fn(getActiveTrip),
     sendTripPosition: jest.fn(getActiveTrip),
+    sendTripPositionMinimal: jest.fn(async () => undefined),
     getTrip: jest.fn(getActiveTrip),
     getUser: jest.fn(async () => ({ activeTrip: await getActiveTrip() })),
     stopTrip: jest.fn(async () => createTrip({ state: 'ended', endReason: 'stopped' })),
@@ -48,6 +49,7 @@ export function launchEngine(storageEntries = new Map<string, string>()) {
   const location = createFakeLocation({ isRepeating: false });
   location.setPermission('background', 'granted');
   const notifier = createFakeNotifier();
+  const appState = { isActive: true };
   const engine = createTripEngine({
     api,
     location,
@@ -55,11 +57,13 @@ export function launchEngine(storageEntries = new Map<string, string>()) {
     store: useTripStore,
     t: i18n.getFixedT('en'),
     getCatalogue: () => catalogue,
+    isAppActive: () => appState.isActive,
     onServerChange: () => {},
   });
 
   return {
     api,
+    appState,
     engine,
     location,
     notifier,

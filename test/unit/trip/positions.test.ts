@@ -57,6 +57,14 @@ describe('position uploads', () => {
     },
   );
 
+  test('in the background, a response without a body keeps the trip', async () => {
+    const { api, appState, moveTo, getStatus } = await launchSharingEngine();
+    appState.isActive = false;
+    await moveTo(100);
+    expect(api.sendTripPositionMinimal).toHaveBeenCalledTimes(1);
+    expect(getStatus()).toBe('sharing');
+  });
+
   test('an expired response ends tracking, keeps a summary and notifies the rider', async () => {
     const { api, location, notifier, moveTo, getState } = await launchSharingEngine();
     const expiredTrip = createTrip({ state: 'expired', endReason: 'off_route', pointsEarned: 4 });
