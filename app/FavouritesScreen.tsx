@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { FavouriteList } from '../src/components/favourites/FavouriteList';
 import { NoFavourites } from '../src/components/favourites/NoFavourites';
+import { RecentRoutes } from '../src/components/favourites/RecentRoutes';
 import { TabScreen } from '../src/components/layout/TabScreen';
 import { spacing } from '../src/constants/theme';
 import { useUserFavourites } from '../src/hooks/useFavourites';
@@ -19,6 +20,7 @@ export function FavouritesScreen() {
     >
       <ScrollView contentContainerStyle={styles.content}>
         {count > 0 ? <FavouriteList {...favouritesSync} /> : <NoFavourites {...favouritesSync} />}
+        <RecentRoutes />
       </ScrollView>
     </TabScreen>
   );

@@ -38,7 +38,7 @@ test('acceptance check 10: offline, the favourite is listed, the Map shows the b
   const firstLaunch = await launchFavourites({ rider: await createRiderWithFavourites('bus-39') });
   await screen.findByText('1 saved route');
   const storage = firstLaunch.getStorageEntries();
-  closeApp();
+  await closeApp();
 
   await launchFavourites({ storage, network: 'offline' });
   expect(await screen.findByRole('button', { name: /Camino Real – Tec/ })).toBeVisible();
@@ -100,7 +100,7 @@ describe('a removal made offline', () => {
     const rider = await createRiderWithFavourites('metro-1', 'bus-39');
     const app = await launchFavourites({ rider });
     await screen.findByText('2 saved routes');
-    act(() => app.network.setCondition('offline'));
+    await act(async () => app.network.setCondition('offline'));
     await removeLine1();
     await screen.findByText('Your changes will be sent when you are back online.');
     return { rider, app };
@@ -108,13 +108,13 @@ describe('a removal made offline', () => {
 
   test('is sent on reconnection', async () => {
     const { rider, app } = await removeOffline();
-    act(() => app.network.setCondition('online'));
+    await act(async () => app.network.setCondition('online'));
     await expectServerFavourites(rider, ['bus-39']);
   });
 
   test('waits for its own user, across launches and another user', async () => {
     const { rider, app } = await removeOffline();
-    closeApp();
+    await closeApp();
     const otherRider = await createRiderWithFavourites('metro-1');
     const otherApp = await launchFavourites({
       rider: otherRider,
@@ -122,7 +122,7 @@ describe('a removal made offline', () => {
     });
     await screen.findByRole('button', { name: /Línea 1/ });
     await expectServerFavourites(otherRider, ['metro-1']);
-    closeApp();
+    await closeApp();
 
     await launchApp({ rider, storage: otherApp.getStorageEntries() });
     await expectServerFavourites(rider, ['bus-39']);

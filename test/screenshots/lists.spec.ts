@@ -1,6 +1,7 @@
+import { findNearbyRoutes } from '../../src/services/nearby/findNearbyRoutes';
 import { expect, test } from '../support/screenshotTest';
 
-const DOWNTOWN = { lat: 25.6745, lon: -100.315 };
+const DOWNTOWN = { lat: 25.6755, lon: -100.3166 };
 const CERRO_DE_LA_SILLA = { lat: 25.6278, lon: -100.2391 };
 const SALTILLO = { lat: 25.4232, lon: -101.0053 };
 
@@ -35,17 +36,22 @@ async function createRiderWithFavourites(server, routes) {
   return rider;
 }
 
+function createRecentRoutesStorage(index) {
+  const recentRouteIds = [findRoute(index, '39', 'Tec').id, findRoute(index, 'L2').id];
+  return { 'selection.v1': JSON.stringify({ routeId: null, directionId: null, recentRouteIds }) };
+}
+
 const openTab = (page, name: string) => page.getByRole('tab', { name }).click();
 const pressButton = (page, name: string) =>
   page.getByRole('button', { name }).filter({ visible: true }).last().click();
 
+// These screens cover the map, and software WebGL would slow every capture.
+test.beforeEach(({ page }) =>
+  page.route('**/map.html', (request) => request.fulfill({ body: '' })),
+);
+
 test('route search', async ({ page, launchApp, index, capture, t }) => {
-  const recentRouteIds = [findRoute(index, '39', 'Tec').id, findRoute(index, 'L1').id];
-  await launchApp({
-    storage: {
-      'selection.v1': JSON.stringify({ routeId: null, directionId: null, recentRouteIds }),
-    },
-  });
+  await launchApp({ storage: createRecentRoutesStorage(index) });
   await pressButton(page, t('map.searchPrompt'));
   await capture('search-recent');
 
@@ -65,9 +71,11 @@ test('route search', async ({ page, launchApp, index, capture, t }) => {
 });
 
 test('nearby routes', async ({ page, launchApp, server, index, capture, t }) => {
-  await createReport(server, index, findRoute(index, 'L2'), 4);
-  await server.advanceClock(130);
-  await createReport(server, index, findRoute(index, '39', 'Tec'), 10);
+  const routes = findNearbyRoutes(index, DOWNTOWN).map(({ route }) => route);
+  for (const route of [routes[4], routes[2], findRoute(index, 'L2'), routes[0]]) {
+    await createReport(server, index, route, 4);
+    await server.advanceClock(70);
+  }
   await launchApp({ position: DOWNTOWN });
   await openTab(page, t('common.tabs.Nearby'));
   await capture('nearby');
@@ -155,7 +163,10 @@ test('favourites', async ({ page, launchApp, server, index, capture, t }) => {
   await createReport(server, index, routes[1], 3);
   await server.advanceClock(190);
   await createReport(server, index, routes[0], 10);
-  await launchApp({ rider: await createRiderWithFavourites(server, routes) });
+  await launchApp({
+    rider: await createRiderWithFavourites(server, routes),
+    storage: createRecentRoutesStorage(index),
+  });
   await openTab(page, t('common.tabs.Favourites'));
   await capture('favourites');
 
@@ -188,8 +199,12 @@ test('a retired favourite', async ({ page, launchApp, server, index, capture, t 
   await capture('favourites-retired');
 });
 
-test('no favourites', async ({ page, launchApp, server, capture, t }) => {
-  await launchApp({ rider: await server.registerRider(), network: 'serverError' });
+test('no favourites', async ({ page, launchApp, server, index, capture, t }) => {
+  await launchApp({
+    rider: await server.registerRider(),
+    network: 'serverError',
+    storage: createRecentRoutesStorage(index),
+  });
   await openTab(page, t('common.tabs.Favourites'));
   await capture('favourites-load-error');
 

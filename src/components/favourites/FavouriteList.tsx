@@ -7,6 +7,7 @@ import { useLatestActivity } from '../../hooks/useActivity';
 import { useFavourites, useUserFavourites } from '../../hooks/useFavourites';
 import type { FavouritesSync } from '../../hooks/useFavouritesSync';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRouteDistances } from '../../hooks/useRouteDistances';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
@@ -19,6 +20,7 @@ export function FavouriteList({ hasFailed, sync }: FavouritesSync) {
   const { routes, retiredRoutes } = useFavourites();
   const hasPendingChanges = useUserFavourites().pendingChanges.length > 0;
   const activity = useLatestActivity();
+  const distancesByRouteId = useRouteDistances();
   const isOffline = useIsOffline();
   const [isEditing, setIsEditing] = useState(false);
   const hasSyncError = hasFailed && !isOffline;
@@ -40,7 +42,12 @@ export function FavouriteList({ hasFailed, sync }: FavouritesSync) {
         {routes.map((route, index) => (
           <View key={route.id}>
             {index > 0 && <Divider />}
-            <FavouriteRow route={route} activity={activity} isEditing={isEditing} />
+            <FavouriteRow
+              route={route}
+              distanceM={distancesByRouteId.get(route.id)}
+              activity={activity}
+              isEditing={isEditing}
+            />
           </View>
         ))}
         {retiredRoutes.map((savedRoute, index) => (

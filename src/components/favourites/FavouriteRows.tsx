@@ -9,6 +9,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 import type { Route } from '../../models/api';
 import type { SavedRoute } from '../../models/favourites';
 import { getRouteLabel } from '../../services/favourites/favourites';
+import { formatDistance } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ActivityAge } from '../route/ActivityAge';
@@ -17,22 +18,27 @@ import { RemovableRow } from './RemovableRow';
 
 interface FavouriteRowProps {
   route: Route;
+  /** Undefined when the route does not pass near the rider. */
+  distanceM: number | undefined;
   activity: LatestActivityState;
   isEditing: boolean;
 }
 
-export function FavouriteRow({ route, activity, isEditing }: FavouriteRowProps) {
+export function FavouriteRow({ route, distanceM, activity, isEditing }: FavouriteRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { removeFavourite } = useFavouriteActions();
   const removeRoute = () => removeFavourite(route.id);
-  const headsigns = route.directions.map(({ headsign }) => headsign).reverse();
+  const mode = t(`common.mode.${route.mode}`);
   return (
     <RemovableRow label={getRouteLabel(route)} hasRemoveButton={isEditing} onRemove={removeRoute}>
       <RouteRow
         route={route}
-        detail={`${t(`common.mode.${route.mode}`)} · ${headsigns.join(' – ')}`}
-        detailLineCount={2}
+        detail={
+          distanceM === undefined
+            ? mode
+            : `${mode} · ${t('map.distanceAway', { distance: formatDistance(distanceM) })}`
+        }
         trailing={isEditing ? undefined : <ActivityAge routeId={route.id} activity={activity} />}
         accessibilityActions={[{ name: 'remove', label: t('favourites.remove') }]}
         onAccessibilityAction={removeRoute}

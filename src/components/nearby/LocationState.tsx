@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../hooks/useAdapters';
-import type { RiderLocation } from '../../hooks/useRiderLocation';
+import { useRiderLocation } from '../../hooks/useRiderLocation';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 
 /** Explains why there is no position to search from, and offers the next step. */
-export function LocationState({ status, requestAccess }: RiderLocation) {
+export function LocationState() {
+  const { status, requestAccess } = useRiderLocation();
   const { t } = useTranslation();
   const { location } = useAdapters();
   const openSettings = { label: t('common.openSettings'), onPress: location.openSettings };

@@ -8,7 +8,8 @@ import { useLatestActivity } from '../../hooks/useActivity';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useStablePosition } from '../../hooks/useStablePosition';
+import { usePausedValue } from '../../hooks/usePausedValue';
+import { useLocationStatus } from '../../hooks/useRiderLocation';
 import { useTouchActivity } from '../../hooks/useTouchActivity';
 import type { TransitMode } from '../../models/api';
 import type { NearbyRoute } from '../../models/catalogue';
@@ -28,23 +29,19 @@ import { ModeFilter } from '../route/ModeFilter';
 import { NearbyRow } from './NearbyRow';
 import { NoNearbyRoutes } from './NoNearbyRoutes';
 
-interface NearbyRoutesProps {
-  position: LatLon;
-  isApproximate: boolean;
-}
-
-export function NearbyRoutes({ position, isApproximate }: NearbyRoutesProps) {
+export function NearbyRoutes({ position }: { position: LatLon }) {
   const { t } = useTranslation();
   const { location } = useAdapters();
   const catalogue = useCatalogue();
   const activity = useLatestActivity();
   const isVisible = useIsScreenVisible();
+  const isApproximate = useLocationStatus() === 'imprecise';
   const touch = useTouchActivity();
   const [mode, setMode] = useState<TransitMode | null>(null);
   const [radiusM, setRadiusM] = useState(NEARBY_RADIUS_M);
 
   // Rows keep their order while the rider touches the list.
-  const origin = useStablePosition(position, touch.isActive || !isVisible);
+  const origin = usePausedValue(position, touch.isActive || !isVisible);
   const allRoutes = useMemo(
     () => findNearbyRoutes(catalogue, origin, radiusM),
     [catalogue, origin, radiusM],
@@ -95,7 +92,8 @@ export function NearbyRoutes({ position, isApproximate }: NearbyRoutesProps) {
           <NoNearbyRoutes
             position={origin}
             radiusM={radiusM}
-            filteredMode={allRoutes.length > 0 ? mode : null}
+            mode={mode}
+            hasOtherModes={allRoutes.length > 0}
             onWiden={toggleRadius}
             onClearFilter={() => setMode(null)}
           />

@@ -22,7 +22,7 @@ export function NearbyRow({ nearbyRoute, activity, isApproximate }: NearbyRowPro
     <RouteRow
       route={route}
       detail={`${t(`common.mode.${route.mode}`)} · ${nearestStop.name}`}
-      detailLineCount={2}
+
       onPress={() =>
         navigation.navigate('RouteDetail', {
           routeId: route.id,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import type { TransitMode } from '../../models/api';
 import type { LatLon } from '../../models/geo';
-import { NEARBY_WIDE_RADIUS_M } from '../../services/nearby/findNearbyRoutes';
+import { findNearbyRoutes, NEARBY_WIDE_RADIUS_M } from '../../services/nearby/findNearbyRoutes';
 import { formatDistance, formatInteger } from '../../utils/format';
 import { EmptyState } from '../common/EmptyState';
 
@@ -15,8 +15,9 @@ const OUTSIDE_CITY_DISTANCE_M = 10_000;
 interface NoNearbyRoutesProps {
   position: LatLon;
   radiusM: number;
-  /** The filter that hides the routes within `radiusM`; null when there is no route at all. */
-  filteredMode: TransitMode | null;
+  mode: TransitMode | null;
+  /** True when routes of other modes pass within `radiusM`. */
+  hasOtherModes: boolean;
   onWiden: () => void;
   onClearFilter: () => void;
 }
@@ -24,7 +25,8 @@ interface NoNearbyRoutesProps {
 export function NoNearbyRoutes({
   position,
   radiusM,
-  filteredMode,
+  mode,
+  hasOtherModes,
   onWiden,
   onClearFilter,
 }: NoNearbyRoutesProps) {
@@ -32,25 +34,31 @@ export function NoNearbyRoutes({
   const navigation = useNavigation();
   const catalogue = useCatalogue();
   const nearest = useMemo(() => catalogue.findNearestStop(position), [catalogue, position]);
+  const hasWiderResults = useMemo(
+    () =>
+      findNearbyRoutes(catalogue, position, NEARBY_WIDE_RADIUS_M).some(
+        ({ route }) => mode === null || route.mode === mode,
+      ),
+    [catalogue, mode, position],
+  );
 
   const radius = formatInteger(radiusM);
   const searchAction = {
     label: t('nearby.searchRoute'),
     onPress: () => navigation.navigate('RouteSearch'),
   };
-  const widenAction =
-    radiusM < NEARBY_WIDE_RADIUS_M
-      ? {
-          label: t('nearby.widen', { radius: formatInteger(NEARBY_WIDE_RADIUS_M) }),
-          onPress: onWiden,
-        }
-      : undefined;
+  const widenAction = hasWiderResults
+    ? {
+        label: t('nearby.widen', { radius: formatInteger(NEARBY_WIDE_RADIUS_M) }),
+        onPress: onWiden,
+      }
+    : undefined;
 
-  if (filteredMode !== null) {
+  if (mode !== null && hasOtherModes) {
     return (
       <EmptyState
         icon="filter"
-        title={t('nearby.noRoutesInMode', { mode: t(`common.mode.${filteredMode}`), radius })}
+        title={t('nearby.noRoutesInMode', { mode: t(`common.mode.${mode}`), radius })}
         message={t('nearby.otherModes')}
         action={widenAction ?? { label: t('nearby.showAllModes'), onPress: onClearFilter }}
       />

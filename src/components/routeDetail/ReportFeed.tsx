@@ -13,13 +13,13 @@ import { findClosestStopIndex } from '../../services/arrivals/stopIndexes';
 import { formatAge } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card, Divider } from '../common/Card';
+import { Card, Divider, SectionTitle } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
 import { ActivityErrorNotice } from '../route/ActivityErrorNotice';
 
-const COLLAPSED_REPORT_COUNT = 2;
+const COLLAPSED_REPORT_COUNT = 1;
 
 interface ReportRowProps {
   route: Route;
@@ -76,6 +76,22 @@ export function ReportFeed({ route, activity }: { route: Route; activity: RouteA
 
   return (
     <>
+      <View style={styles.titleRow}>
+        <SectionTitle title={t('routeDetail.feed.title')} />
+        {hiddenCount > 0 && (
+          <Button
+            variant="plain"
+            size="small"
+            label={
+              isExpanded
+                ? t('common.collapsePanel')
+                : t('routeDetail.feed.showMore', { count: hiddenCount })
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.expander}
+          />
+        )}
+      </View>
       {status === 'offline' && <Notice icon="cloud-offline" message={t('common.offline')} />}
       <ActivityErrorNotice status={status} />
       {reports.length === 0 && (status === 'loading' || status === 'ready') && (
@@ -94,21 +110,6 @@ export function ReportFeed({ route, activity }: { route: Route; activity: RouteA
               <ReportRow route={route} report={report} serverNowMs={serverNowMs} />
             </View>
           ))}
-          {hiddenCount > 0 && (
-            <>
-              <Divider />
-              <Button
-                variant="plain"
-                size="small"
-                label={
-                  isExpanded
-                    ? t('common.collapsePanel')
-                    : t('routeDetail.feed.showMore', { count: hiddenCount })
-                }
-                onPress={() => setIsExpanded(!isExpanded)}
-              />
-            </>
-          )}
         </Card>
       )}
     </>
@@ -116,6 +117,9 @@ export function ReportFeed({ route, activity }: { route: Route; activity: RouteA
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  // The touch target overlaps the gaps around the title, so that the row keeps its height.
+  expander: { marginTop: -spacing.xs, marginBottom: -spacing.inset, paddingHorizontal: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

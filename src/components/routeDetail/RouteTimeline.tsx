@@ -10,7 +10,6 @@ import { useRiderStop } from '../../hooks/useRiderStop';
 import type { DirectionId, Route, RouteDirection } from '../../models/api';
 import { listArrivals } from '../../services/arrivals/arrivals';
 import { createTimeline, type TimelineItem } from '../../services/routeDetail/timeline';
-import { SectionTitle } from '../common/Card';
 import { CardRow } from '../common/CardRow';
 import { formatEstimate } from '../route/arrivalText';
 import { DirectionControl } from '../route/DirectionControl';
@@ -24,6 +23,7 @@ import { VehicleRow } from './VehicleRow';
 
 /** Places the rider's stop low in the viewport, which leaves room for the incoming vehicles. */
 const RIDER_STOP_VIEW_POSITION = 0.7;
+const MAX_INITIALLY_VISIBLE_STOP_INDEX = 3;
 
 interface RouteTimelineProps extends Pick<ScrollViewProps, 'onScroll'> {
   route: Route;
@@ -110,17 +110,16 @@ export function RouteTimeline({
           <RouteTitle route={route} direction={direction} />
           <View style={styles.facts}>
             <FareCard route={route} />
-            <SectionTitle title={t('routeDetail.feed.title')} />
+
             <ReportFeed route={route} activity={activity} />
-            <SectionTitle
-              title={t(route.mode === 'metro' ? 'routeDetail.stations' : 'routeDetail.stops')}
-            />
-            <DirectionControl
-              route={route}
-              value={direction.directionId}
-              onChange={onDirectionChange}
-            />
-            {riderStop && (
+            <View style={styles.directionControl}>
+              <DirectionControl
+                route={route}
+                value={direction.directionId}
+                onChange={onDirectionChange}
+              />
+            </View>
+            {riderStop && riderStop.index > MAX_INITIALLY_VISIBLE_STOP_INDEX && (
               <RiderStopCard
                 label={riderStopLabel}
                 stopName={riderStop.name}
@@ -136,6 +135,7 @@ export function RouteTimeline({
 }
 
 const styles = StyleSheet.create({
+  directionControl: { paddingTop: spacing.sm },
   facts: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

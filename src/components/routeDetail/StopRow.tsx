@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useRouteLineColor } from '../../hooks/useRouteLineColor';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { DirectionId, Route } from '../../models/api';
 import type { DirectionStop } from '../../models/catalogue';
 import { findConnections } from '../../services/routeDetail/connections';
 import { chooseRiderStop } from '../../stores/riderStopStore';
-import { getRouteColor } from '../../utils/color';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { RouteBadge } from '../route/RouteBadge';
@@ -33,6 +33,7 @@ export const StopRow = memo(function StopRow({
 }: StopRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const lineColor = useRouteLineColor(route);
   const connections = findConnections(useCatalogue(), route, stop);
   const isRiderStop = riderStopLabel !== undefined;
   return (
@@ -41,7 +42,7 @@ export const StopRow = memo(function StopRow({
       onPress={() => chooseRiderStop({ routeId: route.id, directionId, stopIndex: stop.index })}
       style={[styles.row, isRiderStop && styles.riderRow]}
     >
-      <TimelineTrack color={getRouteColor(route)} isFirst={isFirst} isLast={isLast}>
+      <TimelineTrack color={lineColor} isFirst={isFirst} isLast={isLast}>
         <View style={isRiderStop ? styles.riderDot : styles.dot} />
       </TimelineTrack>
       <View style={styles.text}>

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { getVehicleIcon } from '../../constants/icons';
 import { radii, spacing } from '../../constants/theme';
+import { useRouteLineColor } from '../../hooks/useRouteLineColor';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { Route } from '../../models/api';
 import type { Arrival } from '../../services/arrivals/arrivals';
-import { getRouteColor } from '../../utils/color';
 import { Icon } from '../common/Icon';
 import { Pill } from '../common/Pill';
 import { formatObservation } from '../route/arrivalText';
@@ -21,10 +21,11 @@ export function VehicleRow({ route, arrival, isFirst, isLast }: VehicleRowProps)
   const { vehicle, ageSeconds, isFaded } = arrival;
   const { t } = useTranslation();
   const styles = useStyles();
+  const lineColor = useRouteLineColor(route);
   const isDimmed = isFaded || arrival.status === 'passed';
   return (
     <View accessible style={styles.row}>
-      <TimelineTrack color={getRouteColor(route)} isFirst={isFirst} isLast={isLast}>
+      <TimelineTrack color={lineColor} isFirst={isFirst} isLast={isLast}>
         <View style={[styles.marker, isDimmed && styles.dimmedMarker]}>
           <Icon name={getVehicleIcon(vehicle.type, route.mode)} size={15} color="onInverse" />
         </View>

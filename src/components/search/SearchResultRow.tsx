@@ -6,7 +6,6 @@ import { fonts, radii, spacing } from '../../constants/theme';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { Route } from '../../models/api';
-import { getTerminals } from '../../services/search/terminals';
 import { getRouteColor } from '../../utils/color';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -24,7 +23,9 @@ export const SearchResultRow = memo(function SearchResultRow({
 }: SearchResultRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const terminals = getTerminals(useCatalogue(), route);
+  const catalogue = useCatalogue();
+  const { stopIds } = route.directions[0];
+  const terminalIds = [stopIds[0], stopIds[stopIds.length - 1]];
   const borderColor = getRouteColor(route);
   return (
     <Touchable onPress={() => onPress(route.id)} style={styles.row}>
@@ -43,7 +44,7 @@ export const SearchResultRow = memo(function SearchResultRow({
         <AppText variant="bodyStrong" style={styles.name}>
           {route.name}
         </AppText>
-        {terminals.map(({ stopName, headsign }, index) => (
+        {terminalIds.map((stopId, index) => (
           <View key={index} style={styles.terminal}>
             <View style={[styles.dot, { borderColor }]} />
             <AppText
@@ -52,7 +53,7 @@ export const SearchResultRow = memo(function SearchResultRow({
               numberOfLines={1}
               style={styles.terminalName}
             >
-              {headsign === null ? stopName : `${headsign} · ${stopName}`}
+              {catalogue.getStop(stopId)?.name}
             </AppText>
           </View>
         ))}

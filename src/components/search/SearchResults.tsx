@@ -57,9 +57,9 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [mode, query]);
 
   const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<SearchItem>) =>
+    ({ item, index }: ListRenderItemInfo<SearchItem>) =>
       item.type === 'title' ? (
-        <View style={styles.title}>
+        <View style={[styles.title, index > 0 && styles.laterTitle]}>
           <SectionTitle title={t(`search.section.${item.section}`, { count: item.routeCount })} />
         </View>
       ) : (
@@ -92,4 +92,5 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
 
 const styles = StyleSheet.create({
   title: { paddingBottom: spacing.sm },
+  laterTitle: { paddingTop: spacing.sm },
 });

@@ -1,20 +1,25 @@
 import type { Route, Stop } from '../../models/api';
 import type { CatalogueIndex } from '../../models/catalogue';
+import { memoizeByObject } from '../../utils/memoize';
+import { measureDistance } from '../geometry/distance';
 
 const CONNECTION_RADIUS_M = 150;
 
-/**
- * Returns the trunk routes that stop beside `stop`, one per code, Metro first: Metro lines for
- * every route, and Transmetro too for a Metro line. Buses are left out, since dozens share a stop.
- */
+/** Metro lines and the Transmetro routes that their code alone identifies, such as Ecovía. */
+const getTrunkRoutes = memoizeByObject((routes: Route[]) =>
+  routes.filter(
+    (route) =>
+      route.mode !== 'bus' && routes.every((other) => other === route || other.code !== route.code),
+  ),
+);
+
+/** Returns the other trunk routes that stop beside `stop`. Dozens of buses may share one stop. */
 export function findConnections(index: CatalogueIndex, route: Route, stop: Stop): Route[] {
-  const routes = index
-    .findRoutesStoppingNear(stop, CONNECTION_RADIUS_M)
-    .filter(({ id }) => id !== route.id);
-  const modes = route.mode === 'metro' ? ['metro', 'transmetro'] : ['metro'];
-  return modes
-    .flatMap((mode) => routes.filter((other) => other.mode === mode))
-    .filter(
-      (other, position, others) => others.findIndex(({ code }) => code === other.code) === position,
-    );
+  return getTrunkRoutes(index.network.routes).filter(
+    (trunkRoute) =>
+      trunkRoute !== route &&
+      index
+        .getDirectionStops(trunkRoute.directions[0])
+        .some((station) => measureDistance(station, stop) <= CONNECTION_RADIUS_M),
+  );
 }
