@@ -17,17 +17,18 @@ import httpx2
 CLI_PATH = Path(sys.executable).with_name("ahi-viene")
 SERVE_COMMAND = (CLI_PATH, "serve", "--port", "0")
 START_TIMEOUT_SECONDS = 120
-URL_PATTERN = re.compile(r"http://127\.0\.0\.1:\d+")
+URL_PATTERN = re.compile(r"http://127\.0\.0\.1:(\d+)")
 
 
 @dataclass(frozen=True)
 class ServerProcess:
     process: subprocess.Popen[bytes]
     log_path: Path
-    url: str
+    port: int
 
     def create_client(self) -> httpx2.Client:
-        return httpx2.Client(base_url=self.url, trust_env=False, timeout=START_TIMEOUT_SECONDS)
+        url = f"http://127.0.0.1:{self.port}"
+        return httpx2.Client(base_url=url, trust_env=False, timeout=START_TIMEOUT_SECONDS)
 
 
 @contextmanager
@@ -58,7 +59,7 @@ def _wait_until_ready(process: subprocess.Popen[bytes], log_path: Path) -> Serve
     deadline = time.monotonic() + START_TIMEOUT_SECONDS
     while process.poll() is None and time.monotonic() < deadline:
         if match := URL_PATTERN.search(log_path.read_text()):
-            server = ServerProcess(process, log_path, match[0])
+            server = ServerProcess(process, log_path, int(match[1]))
             with suppress(httpx2.ConnectError), server.create_client() as client:
                 client.get("/health").raise_for_status()
                 return server

@@ -7,19 +7,27 @@ stalls the server under load.
 
 import sqlite3
 import threading
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import AbstractContextManager, contextmanager, nullcontext
+from typing import TypeVar
 
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import URL, Connection, Engine, QueuePool, create_engine, event, make_url
 from sqlalchemy.orm import Session
 
+from ahi_viene.priority import PriorityRunner
+
 POOL_SIZE = 10
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
+
+T = TypeVar("T")
 
 
 class Database:
     def __init__(self, url: str) -> None:
         self.url = make_url(url)
+        self._priority_runner = PriorityRunner()
+        self._write_engine: Engine
         self._write_lock: AbstractContextManager[object]
         if self.is_sqlite:
             self.engine = _create_sqlite_engine(self.url)
@@ -63,6 +71,13 @@ class Database:
             session.begin(),
         ):
             yield session
+
+    async def run_with_priority(self, job: Callable[[], T]) -> T:
+        """Run a short `job` that opens its own transaction, ahead of the event loop's work."""
+        if self.is_sqlite:
+            return await self._priority_runner.run_job(job)
+        # Pausing the event loop for network round trips would cost more than it saves.
+        return await run_in_threadpool(job)
 
     def close(self) -> None:
         self.engine.dispose()

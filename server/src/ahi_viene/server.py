@@ -1,5 +1,6 @@
 """The production entry: the application with its real dependencies, under Uvicorn."""
 
+import gc
 from typing import Any
 
 import uvicorn
@@ -38,7 +39,10 @@ def create_production_app() -> FastAPI:
         password_hasher=PasswordHash([argon2]),
         providers=create_providers(settings),
     )
-    return create_app(context)
+    app = create_app(context)
+    # Otherwise each full garbage collection walks every imported module, for about 100 ms.
+    gc.freeze()
+    return app
 
 
 def run_server(host: str, port: int, worker_count: int) -> None:

@@ -12,6 +12,7 @@ from ahi_viene.trips.lifecycle import describe_trip, find_active_trip
 def describe_user(session: Session, user: User, now: datetime) -> schemas.User:
     """Return the body of `GET /me`. `user` must be locked, as an overdue trip expires here."""
     trip = find_active_trip(session, user, now)
+    points_today = sum_points_of_day(session, user, now)
     level = get_level(user.points)
     return schemas.User(
         id=user.id,
@@ -21,9 +22,9 @@ def describe_user(session: Session, user: User, now: datetime) -> schemas.User:
         level=level,
         level_start_points=get_level_start_points(level),
         next_level_points=get_level_start_points(level + 1),
-        points_today=sum_points_of_day(session, user, now),
+        points_today=points_today,
         premium_until=user.premium_until,
         subscription_status=user.subscription_status,
         purchase_account_id=user.purchase_account_id,
-        active_trip=describe_trip(session, user, trip, now) if trip else None,
+        active_trip=describe_trip(trip, points_today, now) if trip else None,
     )

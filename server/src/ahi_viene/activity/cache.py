@@ -71,9 +71,9 @@ class ActivityCache:
         with self._load_lock:
             if snapshot := self._find_fresh_snapshot():
                 return snapshot
-            now = self._clock.now()
             with self._database.read() as session:
-                observations = load_observations(session, now)
+                observations = load_observations(session, self._clock.now())
             routes = {route_id: RouteSnapshot(each) for route_id, each in observations.items()}
-            self._snapshot = CitySnapshot(routes, now)
+            # The age counts from the end of the load, or a slow load would be stale on arrival.
+            self._snapshot = CitySnapshot(routes, loaded_at=self._clock.now())
             return self._snapshot

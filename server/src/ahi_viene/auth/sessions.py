@@ -15,12 +15,12 @@ from ahi_viene.context import get_context
 from ahi_viene.errors import ApiError
 from ahi_viene.models.user import User, UserSession
 
-_SELECT_USER = (
+SELECT_CURRENT_USER = (
     select(User)
     .join(UserSession)
     .where(UserSession.token_hash == bindparam("token_hash"), User.deletion_requested_at.is_(None))
 )
-_LOCK_USER = _SELECT_USER.with_for_update(of=User)
+_LOCK_USER = SELECT_CURRENT_USER.with_for_update(of=User)
 
 
 def hash_text(text: str) -> str:
@@ -47,7 +47,7 @@ TokenHash = Annotated[str, Depends(get_token_hash)]
 
 def get_current_user(session: Session, token_hash: str) -> User:
     """Return the enabled user that owns the token, or raise a 401 error."""
-    return _require_user(session.scalar(_SELECT_USER, {"token_hash": token_hash}))
+    return _require_user(session.scalar(SELECT_CURRENT_USER, {"token_hash": token_hash}))
 
 
 def lock_current_user(session: Session, token_hash: str) -> User:

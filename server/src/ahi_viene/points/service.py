@@ -10,29 +10,41 @@ from ahi_viene.models.point_event import PointEvent
 from ahi_viene.models.user import User
 from ahi_viene.points.schemas import Contribution, ContributionPage
 
-_SUM_POINTS = select(func.sum(PointEvent.amount)).where(
-    PointEvent.user_id == bindparam("user_id"),
-    PointEvent.created_at >= bindparam("start"),
-    PointEvent.created_at < bindparam("end"),
+# A column for queries on `User`. Its parameters come from `get_day_parameters`.
+POINTS_OF_DAY = (
+    select(func.coalesce(func.sum(PointEvent.amount), 0))
+    .where(
+        PointEvent.user_id == User.id,
+        PointEvent.created_at >= bindparam("day_start"),
+        PointEvent.created_at < bindparam("day_end"),
+    )
+    .scalar_subquery()
+)
+_SELECT_POINTS_OF_DAY = (
+    select(POINTS_OF_DAY).select_from(User).where(User.id == bindparam("user_id"))
 )
 
 
-def sum_points_of_day(session: Session, user: User, instant: datetime) -> int:
-    """Return the points credited on the city's calendar day that contains `instant`."""
+def get_day_parameters(instant: datetime) -> dict[str, datetime]:
+    """Return the bounds of the city's calendar day that contains `instant`."""
     day = instant.astimezone(rules.CITY_TIME_ZONE).date()
     start = datetime.combine(day, time.min, rules.CITY_TIME_ZONE)
-    parameters = {"user_id": user.id, "start": start, "end": start + timedelta(days=1)}
-    return session.scalar(_SUM_POINTS, parameters) or 0
+    return {"day_start": start, "day_end": start + timedelta(days=1)}
 
 
-def apply_daily_cap(session: Session, user: User, amount: int, instant: datetime) -> int:
-    return min(amount, rules.DAILY_POINTS_CAP - sum_points_of_day(session, user, instant))
+def sum_points_of_day(session: Session, user: User, instant: datetime) -> int:
+    parameters = {"user_id": user.id, **get_day_parameters(instant)}
+    return int(session.scalars(_SELECT_POINTS_OF_DAY, parameters).one())
+
+
+def apply_daily_cap(amount: int, points_of_day: int) -> int:
+    return min(amount, rules.DAILY_POINTS_CAP - points_of_day)
 
 
 def credit_points(session: Session, user: User, event: PointEvent) -> int:
     """Store `event` for a locked `user`, reduced by the daily cap, and return its amount."""
     event.user_id = user.id
-    event.amount = apply_daily_cap(session, user, event.amount, event.created_at)
+    event.amount = apply_daily_cap(event.amount, sum_points_of_day(session, user, event.created_at))
     user.points += event.amount
     session.add(event)
     return event.amount

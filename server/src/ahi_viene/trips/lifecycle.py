@@ -13,6 +13,7 @@ from ahi_viene.points.service import apply_daily_cap, credit_points
 from ahi_viene.trips.schemas import Trip
 
 MAX_DURATION = timedelta(seconds=rules.TRIP_MAX_SECONDS)
+MAX_OFF_ROUTE_TIME = timedelta(seconds=rules.TRIP_OFF_ROUTE_SECONDS)
 
 
 def find_active_trip(session: Session, user: User, now: datetime) -> SharedTrip | None:
@@ -24,14 +25,25 @@ def find_active_trip(session: Session, user: User, now: datetime) -> SharedTrip 
     )
     if trip is None:
         return None
-    expire_if_overdue(session, user, trip, now)
+    expire_if_due(session, user, trip, now)
     return trip if trip.state is TripState.ACTIVE else None
 
 
-def expire_if_overdue(session: Session, user: User, trip: SharedTrip, now: datetime) -> None:
-    deadline = trip.started_at + MAX_DURATION
-    if trip.state is TripState.ACTIVE and now >= deadline:
-        finish_trip(session, user, trip, TripEndReason.TIME_LIMIT, deadline)
+def find_expiry(trip: SharedTrip, now: datetime) -> tuple[TripEndReason, datetime] | None:
+    """Return why and when an active trip has run out, or None if it has not."""
+    if trip.state is not TripState.ACTIVE:
+        return None
+    if now >= trip.started_at + MAX_DURATION:
+        return TripEndReason.TIME_LIMIT, trip.started_at + MAX_DURATION
+    # Positions must span the whole off-route time: silence does not count.
+    if trip.off_route_since and trip.last_position_at - trip.off_route_since >= MAX_OFF_ROUTE_TIME:
+        return TripEndReason.OFF_ROUTE, now
+    return None
+
+
+def expire_if_due(session: Session, user: User, trip: SharedTrip, now: datetime) -> None:
+    if expiry := find_expiry(trip, now):
+        finish_trip(session, user, trip, *expiry)
 
 
 def finish_trip(
@@ -54,11 +66,11 @@ def finish_trip(
     session.flush()
 
 
-def describe_trip(session: Session, user: User, trip: SharedTrip, now: datetime) -> Trip:
+def describe_trip(trip: SharedTrip, points_today: int, now: datetime) -> Trip:
     elapsed_seconds = _get_elapsed_seconds(trip, trip.ended_at or now)
     points = trip.points_earned
     if trip.state is TripState.ACTIVE:
-        points = apply_daily_cap(session, user, _get_trip_points(elapsed_seconds), now)
+        points = apply_daily_cap(_get_trip_points(elapsed_seconds), points_today)
     return Trip(
         id=trip.id,
         route_id=trip.route_id,

@@ -29,11 +29,15 @@ def get_trip(trip_id: TripId, token_hash: TokenHash, context: Context) -> Trip:
 
 
 @router.post("/{id}/positions")
-def add_position(
+async def add_position(
     trip_id: TripId, body: PositionRequest, token_hash: TokenHash, context: Context
 ) -> Trip:
     """Send a position, and get the trip in its present state. Errors: 404 `trip_not_found`."""
-    return service.add_position(context, token_hash, trip_id, body)
+    # A position's age counts from its arrival, not from the end of its wait for the database.
+    received_at = context.clock.now()
+    return await context.database.run_with_priority(
+        lambda: service.add_position(context, token_hash, trip_id, body, received_at)
+    )
 
 
 @router.post("/{id}/stop")

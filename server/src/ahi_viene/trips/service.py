@@ -10,14 +10,17 @@ from ahi_viene.errors import ApiError
 from ahi_viene.models.trip import SharedTrip, TripEndReason, TripState
 from ahi_viene.models.user import User
 from ahi_viene.placement import require_close_points
+from ahi_viene.points.service import sum_points_of_day
 from ahi_viene.trips.lifecycle import (
     describe_trip,
-    expire_if_overdue,
+    expire_if_due,
     find_active_trip,
+    find_expiry,
     finish_trip,
 )
+from ahi_viene.trips.positions import lock_trip_copy, save_tracking
 from ahi_viene.trips.schemas import PositionRequest, Trip, TripStartRequest
-from ahi_viene.trips.tracking import has_left_route, start_tracking, track_position
+from ahi_viene.trips.tracking import start_tracking, track_position
 
 
 def start_trip(context: AppContext, token_hash: str, request: TripStartRequest) -> Trip:
@@ -39,34 +42,34 @@ def start_trip(context: AppContext, token_hash: str, request: TripStartRequest) 
         start_tracking(trip, route, points[direction_id])
         session.add(trip)
         session.flush()
-        description = describe_trip(session, user, trip, now)
+        description = describe_trip(trip, sum_points_of_day(session, user, now), now)
     context.activity.reload_route(route.id)
     return resolve_vehicle_id(context, description)
 
 
 def get_trip(context: AppContext, token_hash: str, trip_id: UUID) -> Trip:
-    with context.database.write() as session:
-        user = lock_current_user(session, token_hash)
-        now = context.clock.now()
-        description = describe_trip(session, user, _get_own_trip(session, user, trip_id, now), now)
-    return resolve_vehicle_id(context, description)
-
-
-def add_position(
-    context: AppContext, token_hash: str, trip_id: UUID, position: PositionRequest
-) -> Trip:
-    # A position's age counts from its arrival, not from the end of its wait for the lock.
     now = context.clock.now()
     with context.database.write() as session:
         user = lock_current_user(session, token_hash)
         trip = _get_own_trip(session, user, trip_id, now)
-        route = context.catalogue.find_route(trip.route_id)
-        if trip.state is TripState.ACTIVE and route:
-            track_position(trip, route, position, now)
-            if has_left_route(trip):
-                finish_trip(session, user, trip, TripEndReason.OFF_ROUTE, now)
-        description = describe_trip(session, user, trip, now)
+        description = describe_trip(trip, sum_points_of_day(session, user, now), now)
     return resolve_vehicle_id(context, description)
+
+
+def add_position(
+    context: AppContext, token_hash: str, trip_id: UUID, position: PositionRequest, now: datetime
+) -> Trip:
+    with context.database.write() as session:
+        connection = session.connection()
+        trip, points_today = lock_trip_copy(connection, token_hash, trip_id, now) or (None, 0)
+        route = trip and context.catalogue.find_route(trip.route_id)
+        if trip and route and trip.state is TripState.ACTIVE:
+            track_position(trip, route, position, now)
+            save_tracking(connection, trip)
+        if trip is None or find_expiry(trip, now):
+            # The rare cases take the general path, which raises 401 or 404, or expires the trip.
+            trip = _get_own_trip(session, lock_current_user(session, token_hash), trip_id, now)
+    return resolve_vehicle_id(context, describe_trip(trip, points_today, now))
 
 
 def stop_trip(
@@ -81,7 +84,7 @@ def stop_trip(
             if elapsed_seconds is not None:
                 ended_at = min(now, trip.started_at + timedelta(seconds=elapsed_seconds))
             finish_trip(session, user, trip, TripEndReason.STOPPED, ended_at)
-        description = describe_trip(session, user, trip, now)
+        description = describe_trip(trip, sum_points_of_day(session, user, now), now)
     context.activity.reload_route(trip.route_id)
     return description
 
@@ -97,5 +100,5 @@ def _get_own_trip(session: Session, user: User, trip_id: UUID, now: datetime) ->
     trip = session.get(SharedTrip, trip_id)
     if trip is None or trip.user_id != user.id:
         raise ApiError(404, "trip_not_found", "The user has no trip with this id.")
-    expire_if_overdue(session, user, trip, now)
+    expire_if_due(session, user, trip, now)
     return trip

@@ -55,14 +55,6 @@ def track_position(
         _move_marker(trip, point, measured_at, elapsed_seconds)
 
 
-def has_left_route(trip: SharedTrip) -> bool:
-    """Tell whether positions, and not mere silence, span the whole off-route time limit."""
-    if trip.off_route_since is None:
-        return False
-    off_route_time = trip.last_position_at - trip.off_route_since
-    return off_route_time.total_seconds() >= rules.TRIP_OFF_ROUTE_SECONDS
-
-
 def _match_opposite_direction(
     trip: SharedTrip, route: ActiveRoute, lat: float, lon: float, elapsed_seconds: float
 ) -> ShapePoint | None:
