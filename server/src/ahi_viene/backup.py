@@ -7,7 +7,7 @@ from contextlib import closing
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from sqlalchemy import URL
+from sqlalchemy import URL, inspect
 
 from ahi_viene.database import Database
 
@@ -20,6 +20,8 @@ def create_backup(database: Database, destination: Path) -> None:
     """Write a backup that only its owner can read. `destination` appears once it is complete."""
     if destination.exists():
         raise BackupError(f"{destination} already exists.")
+    if not inspect(database.engine).get_table_names():
+        raise BackupError(f"DATABASE_URL {database.url} has no tables.")
     try:
         with TemporaryDirectory(dir=destination.parent) as directory:
             partial_path = Path(directory) / destination.name

@@ -55,7 +55,7 @@ def run_maintenance_once() -> None:
 @app.command("backup")
 def back_up_database(file: Annotated[Path, typer.Argument(help="A new file.")]) -> None:
     """Write a consistent copy of the database, also while the server is running."""
-    with open_database() as database:
+    with open_database(require_schema=False) as database:
         try:
             create_backup(database, file)
         except BackupError as error:

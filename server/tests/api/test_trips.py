@@ -71,6 +71,18 @@ def test_points_so_far_are_shown_but_not_yet_credited(rider, clock):
     assert rider.get_me()["points"] == 0
 
 
+def test_a_minimal_response_has_no_body_until_the_trip_is_over(rider, clock):
+    rider.start_trip()
+    rider.headers["Prefer"] = "return=minimal"
+
+    while_active = rider.send_position((100, 0))
+    clock.advance(THREE_HOURS)
+    once_expired = rider.send_position((200, 0))
+
+    assert (while_active.status_code, while_active.content) == (204, b"")
+    assert once_expired.json()["state"] == "expired"
+
+
 def test_a_final_state_never_changes(rider, clock):
     rider.start_trip()
     clock.advance(300)

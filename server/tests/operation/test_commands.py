@@ -83,6 +83,12 @@ def test_a_backup_into_a_missing_directory_names_the_file(database_url, tmp_path
     assert f"cannot write {path}" in run_command("backup", path).stderr
 
 
+def test_a_backup_of_an_empty_database_is_refused(databases, tmp_path):
+    result = run_command("backup", tmp_path / "backup", DATABASE_URL=databases.create_empty_url())
+
+    assert (result.exit_code, list(tmp_path.iterdir())) == (1, [])
+
+
 class TestRunMaintenance:
     @pytest.fixture
     def clock(self):

@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Header, Path, Response
 
 from ahi_viene.auth.sessions import TokenHash
 from ahi_viene.context import Context
+from ahi_viene.models.trip import TripState
 from ahi_viene.trips import service
 from ahi_viene.trips.schemas import PositionRequest, Trip, TripStartRequest, TripStopRequest
 
@@ -28,16 +29,27 @@ def get_trip(trip_id: TripId, token_hash: TokenHash, context: Context) -> Trip:
     return service.get_trip(context, token_hash, trip_id)
 
 
-@router.post("/{id}/positions")
+@router.post(
+    "/{id}/positions",
+    response_model=Trip,
+    responses={204: {"description": "The trip is active and `Prefer` is `return=minimal`"}},
+)
 async def add_position(
-    trip_id: TripId, body: PositionRequest, token_hash: TokenHash, context: Context
-) -> Trip:
+    trip_id: TripId,
+    body: PositionRequest,
+    token_hash: TokenHash,
+    context: Context,
+    prefer: Annotated[str | None, Header()] = None,
+) -> Trip | Response:
     """Send a position, and get the trip in its present state. Errors: 404 `trip_not_found`."""
     # A position's age counts from its arrival, not from the end of its wait for the database.
     received_at = context.clock.now()
-    return await context.database.run_with_priority(
+    trip = await context.database.run_with_priority(
         lambda: service.add_position(context, token_hash, trip_id, body, received_at)
     )
+    if prefer == "return=minimal" and trip.state is TripState.ACTIVE:
+        return Response(status_code=204)
+    return trip
 
 
 @router.post("/{id}/stop")
