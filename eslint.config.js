@@ -43,6 +43,8 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      // `npm run build:assets` writes these files.
+      'import/no-unresolved': ['error', { ignore: ['/assets/generated/'] }],
       // The type checker covers these, in a fraction of the time.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../src/components/common/Icon';
@@ -16,6 +15,12 @@ import { ProfileScreen } from './ProfileScreen';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 54;
+const LABEL_STYLE = {
+  fontFamily: fonts.medium,
+  fontWeight: 'normal',
+  fontSize: 11,
+  lineHeight: 14,
+} as const;
 const TAB_ICONS = {
   Map: 'map',
   Nearby: 'navigate',
@@ -37,7 +42,7 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: LABEL_STYLE,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarIcon: ({ focused, color }) => (
           <Icon
@@ -56,7 +61,3 @@ export function TabNavigator() {
     </Tab.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { fontFamily: fonts.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 14 },
-});

@@ -20,6 +20,7 @@ test('a guest registers and reports', async ({ page, launchApp, index, t, captur
 
   await page.getByLabel(t('auth.displayName')).fill('Regina');
   await pressButton(t('auth.register'));
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   await page.getByRole('radio', { name: t('common.crowding.medium') }).click();
   await capture('report');
 

@@ -83,10 +83,12 @@ const styles = StyleSheet.create({
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md, borderRadius: radii.pill },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'column',
     gap: 2,
     minHeight: 54,
-    padding: 6,
+    paddingHorizontal: 3,
+    paddingVertical: 6,
     borderRadius: radii.card,
   },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -70,7 +70,14 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
   neutral: { backgroundColor: colors.fill },
   tinted: { backgroundColor: colors.accentTint },
   primary: { backgroundColor: colors.button },
-  floating: { width: 46, height: 46, backgroundColor: colors.surface, ...shadows.medium },
+  floating: {
+    width: 46,
+    height: 46,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.medium,
+  },
   plain: {},
   scrim: { backgroundColor: isDark ? 'rgba(128, 128, 140, 0.22)' : 'rgba(0, 0, 0, 0.08)' },
 }));

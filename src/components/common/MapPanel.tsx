@@ -38,6 +38,7 @@ interface MapPanelProps {
   details?: ReactNode;
   /** Reports the height of map that the collapsed panel covers. */
   onCoveredHeightChange?: (height: number) => void;
+  onExpandedChange?: (isExpanded: boolean) => void;
   ref?: Ref<MapPanelHandle>;
 }
 
@@ -46,7 +47,13 @@ function Background() {
 }
 
 /** The card that floats over the bottom of a map. It takes the rest of its parent's column. */
-export function MapPanel({ children, details, onCoveredHeightChange, ref }: MapPanelProps) {
+export function MapPanel({
+  children,
+  details,
+  onCoveredHeightChange,
+  onExpandedChange,
+  ref,
+}: MapPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
@@ -72,6 +79,7 @@ export function MapPanel({ children, details, onCoveredHeightChange, ref }: MapP
   const expand = useCallback(() => sheetRef.current?.expand(), []);
   useImperativeHandle(ref, () => ({ collapse, expand }), [collapse, expand]);
   useBackHandler(useIsFocused() && isExpanded, collapse);
+  useEffect(() => onExpandedChange?.(isExpanded), [isExpanded, onExpandedChange]);
 
   useEffect(() => {
     if (summaryHeight > 0) onCoveredHeightChange?.(collapsedHeight + BOTTOM_MARGIN);

@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
             <AppText
               variant="detailStrong"
               color={isSelected ? 'text' : 'textSecondary'}
-              numberOfLines={2}
+              numberOfLines={3}
               style={styles.label}
             >
               {option.label}
@@ -62,7 +62,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },

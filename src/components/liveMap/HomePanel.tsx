@@ -31,7 +31,7 @@ export function HomePanel({
   const suggestions = useRouteSuggestions(activity.ageSecondsByRouteId);
   const locationStatus = useLocationStatus();
   const needsLocation = locationStatus === 'undetermined' || locationStatus === 'denied';
-  const visibleCount = (useIsCompact() ? 2 : 3) - Number(needsLocation);
+  const visibleCount = (useIsCompact() ? 1 : 3) - Number(needsLocation);
 
   const rows = suggestions.map(({ route, group, distanceM }, rowIndex) => {
     const whereabouts =
@@ -71,7 +71,7 @@ export function HomePanel({
       <SearchBar variant="field" />
       {needsLocation && <LocationPrompt />}
       {rows.slice(0, visibleCount)}
-      {rows.length === 0 && <View style={styles.spacer} />}
+      {Math.min(rows.length, visibleCount) === 0 && <View style={styles.spacer} />}
     </MapPanel>
   );
 }

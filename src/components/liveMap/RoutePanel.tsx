@@ -143,6 +143,6 @@ export function RoutePanel({ view, onCoveredHeightChange, onVehiclePress }: Rout
 const styles = StyleSheet.create({
   content: { gap: 6, paddingHorizontal: 14, paddingBottom: spacing.inset },
   headlineRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: 2 },
+  actions: { flexDirection: 'row', gap: 6, marginTop: 2 },
   shareButton: { flexGrow: 1 },
 });

@@ -43,7 +43,7 @@ export function SearchBar({ variant }: SearchBarProps) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,7 +56,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.fill,
   },
-  floating: { borderRadius: radii.pill, backgroundColor: colors.surface, ...shadows.medium },
+  floating: {
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    ...shadows.medium,
+  },
   button: { position: 'absolute', top: '100%', right: spacing.inset, marginTop: spacing.sm },
   label: { flex: 1 },
 }));

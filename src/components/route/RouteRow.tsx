@@ -15,7 +15,7 @@ interface RouteRowProps extends AccessibilityProps {
   onPress: () => void;
 }
 
-/** A route in a list. The name takes two lines, since branches differ only in its last words. */
+/** A route in a list. The name may wrap, since branches differ only in its last words. */
 export function RouteRow({
   route,
   detail,
@@ -28,7 +28,7 @@ export function RouteRow({
     <Touchable onPress={() => onPress()} style={styles.row} {...accessibilityProps}>
       <RouteBadge route={route} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <AppText variant="bodyStrong" numberOfLines={3} style={styles.name}>
           {route.name}
         </AppText>
         <AppText

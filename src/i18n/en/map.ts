@@ -1,5 +1,5 @@
 export const map = {
-  searchPrompt: 'Which route are you waiting for?',
+  searchPrompt: 'Find your route',
   searchAnother: 'Search another route',
   recenter: 'Centre the map',
   locationPrompt:
@@ -42,7 +42,7 @@ export const map = {
   loading: 'Looking for reports…',
   pollFailed: "We couldn't load the reports.",
   offlineTitle: 'No live reports for now',
-  offlineDetail: 'They resume when the signal is back.',
+  offlineDetail: 'They return with the signal.',
   empty: 'No recent reports on this route. Be the first.',
   emptyDirection: 'No reports in this direction',
   oppositeCount_one: 'There is {{count}} going the other way.',

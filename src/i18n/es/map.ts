@@ -40,7 +40,7 @@ export const map = {
   loading: 'Buscando reportes…',
   pollFailed: 'No pudimos cargar los reportes.',
   offlineTitle: 'Sin reportes en vivo por ahora',
-  offlineDetail: 'Vuelven solos al recuperar la señal.',
+  offlineDetail: 'Vuelven al recuperar la señal.',
   empty: 'No hay reportes recientes en esta ruta. Haz el primero.',
   emptyDirection: 'Sin reportes en esta dirección',
   oppositeCount_one: 'Hay {{count}} en la dirección contraria.',
