@@ -13,6 +13,7 @@ from ahi_viene.deletion.commands import commands as deletion_commands
 from ahi_viene.maintenance import run_maintenance
 from ahi_viene.migrations import upgrade_schema
 from ahi_viene.server import run_server
+from ahi_viene.transfer import TransferError, copy_rows
 
 app = typer.Typer(
     help="Operate the Ahí Viene server. Settings come from environment variables.",
@@ -61,3 +62,16 @@ def back_up_database(file: Annotated[Path, typer.Argument(help="A new file.")]) 
         except BackupError as error:
             exit_with_error(str(error))
     typer.echo(f"Wrote {file}.", err=True)
+
+
+@app.command("copy-database")
+def copy_database(
+    file: Annotated[Path, typer.Argument(help="A SQLite database.", exists=True, dir_okay=False)],
+) -> None:
+    """Copy a SQLite database into the migrated, empty database that DATABASE_URL names."""
+    with open_database(f"sqlite:///{file}") as source, open_database() as destination:
+        try:
+            row_count = copy_rows(source, destination)
+        except TransferError as error:
+            exit_with_error(str(error))
+    typer.echo(f"Copied {row_count} rows.", err=True)

@@ -32,16 +32,16 @@ def report_invalid_settings() -> Iterator[None]:
 
 
 @contextmanager
-def open_database(*, require_schema: bool = True) -> Iterator[Database]:
-    """Open the database that DATABASE_URL names, or exit with the reason that it is unusable."""
+def open_database(url: str | None = None, *, require_schema: bool = True) -> Iterator[Database]:
+    """Open `url`, by default DATABASE_URL, or exit with the reason that it is unusable."""
     with report_invalid_settings():
         settings = Settings()
-    with closing(Database(settings.database_url)) as database:
+    with closing(Database(url or settings.database_url)) as database:
         try:
             is_current = is_schema_current(database)
         except DatabaseError as error:
             reason = str(error.orig).splitlines()[0]
-            exit_with_error(f"cannot open DATABASE_URL {database.url}: {reason}")
+            exit_with_error(f"cannot open the database {database.url}: {reason}")
         if require_schema and not is_current:
             exit_with_error(
                 f"the schema of {database.url} is not current. Run `ahi-viene migrate`."
