@@ -17,7 +17,7 @@ const CITY_ZOOM = 12;
 /** How far the map can be panned beyond the city, so that its edge can clear the panels. */
 const PAN_MARGIN_DEGREES = 0.5;
 /** Room around fitted points for their markers. */
-const FIT_MARGIN_PX = { x: 80, y: 44 };
+const FIT_MARGIN_PX = { x: 60, y: 44 };
 const MIN_FIT_SIZE_PX = 48;
 const MOVE_DURATION_MS = 600;
 /** Smaller moves are skipped, so that the jitter of a location does not keep the map redrawing. */
@@ -111,7 +111,9 @@ export function createCameraController(map: MapLibreMap, config: BasemapConfig):
     if (camera === previousScene.camera && insets === previousScene.insets) return;
 
     if (camera && camera !== previousScene.camera) isMovedByUser = false;
-    const view = camera && !isMovedByUser && resolveView(camera, insets);
+    // Behind a fully open panel there is nothing to frame.
+    const isCovered = container.clientHeight - insets.top - insets.bottom < MIN_FIT_SIZE_PX;
+    const view = camera && !isMovedByUser && !isCovered && resolveView(camera, insets);
     if (view && !isShowing(view, insets)) {
       moveCamera(view, insets, appearance.isMotionReduced ? 0 : MOVE_DURATION_MS);
     } else if (insets !== previousScene.insets) {

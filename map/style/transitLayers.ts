@@ -73,8 +73,8 @@ function getLabelAnchors(offset: number): ExpressionSpecification {
 export function createTransitLayers(palette: Palette): LayerSpecification[] {
   return [
     ...createLineLayers('network', [2.2, 4.5, 6.5], palette),
-    ...createLineLayers('muted', [2.5, 5, 7], palette),
-    ...createLineLayers('route', [3.2, 6, 8], palette),
+    ...createLineLayers('muted', [3, 5, 7], palette),
+    ...createLineLayers('route', [3.8, 6, 8], palette),
     {
       id: 'line-walk',
       type: 'line',
@@ -91,7 +91,7 @@ export function createTransitLayers(palette: Palette): LayerSpecification[] {
       layout: { 'circle-sort-key': ['to-number', IS_SELECTED] },
       paint: {
         'circle-color': palette.stop,
-        'circle-radius': getStopSize([1.4, 3.2, 5.5], 5.5),
+        'circle-radius': getStopSize([1.8, 3.2, 5.5], 5.5),
         'circle-stroke-color': ['get', 'color'],
         'circle-stroke-width': getStopSize([1.2, 2, 3], 4),
       },
