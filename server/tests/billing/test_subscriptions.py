@@ -88,3 +88,21 @@ def test_partial_store_settings_name_the_missing_variable(settings, monkeypatch)
 
     with pytest.raises(ValidationError, match="APP_STORE_KEY_ID"):
         create_providers(settings)
+
+
+@pytest.mark.parametrize(
+    "variable",
+    [
+        "APP_STORE_PRIVATE_KEY_FILE",
+        "APP_STORE_ROOT_CERTIFICATE_FILE",
+        "GOOGLE_PLAY_SERVICE_ACCOUNT_FILE",
+    ],
+)
+def test_credential_file_in_the_wrong_format_is_named(
+    app_store, google_play, settings, monkeypatch, tmp_path, variable
+):
+    (tmp_path / "wrong").write_text("-----BEGIN CERTIFICATE-----")
+    monkeypatch.setenv(variable, str(tmp_path / "wrong"))
+
+    with pytest.raises(ValidationError, match=rf"{variable}\s+Value error, expected a readable"):
+        create_providers(settings)

@@ -1,7 +1,40 @@
 """Credentials of the two stores. A store is either configured completely or not at all."""
 
-from pydantic import Field, FilePath
+from collections.abc import Callable
+from pathlib import Path
+from typing import Annotated
+
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from cryptography.x509 import load_der_x509_certificate
+from google.oauth2.service_account import Credentials
+from pydantic import AfterValidator, Field, FilePath
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def require_format(description: str, load_file: Callable[[Path], object]) -> AfterValidator:
+    """Refuse a wrong file at start-up, where it would otherwise fail each rider's purchase."""
+
+    def validate_file(path: Path) -> Path:
+        try:
+            load_file(path)
+        except (OSError, TypeError, ValueError) as error:
+            raise ValueError(f"expected a readable {description}") from error
+        return path
+
+    return AfterValidator(validate_file)
+
+
+PrivateKeyFile = Annotated[
+    FilePath,
+    require_format(".p8 private key", lambda path: load_pem_private_key(path.read_bytes(), None)),
+]
+CertificateFile = Annotated[
+    FilePath,
+    require_format("DER certificate", lambda path: load_der_x509_certificate(path.read_bytes())),
+]
+ServiceAccountFile = Annotated[
+    FilePath, require_format("service account JSON key", Credentials.from_service_account_file)
+]
 
 
 class StoreSettings(BaseSettings):
@@ -18,14 +51,14 @@ class AppStoreSettings(StoreSettings):
     app_id: int
     issuer_id: str
     key_id: str
-    private_key_file: FilePath
-    root_certificate_file: FilePath
+    private_key_file: PrivateKeyFile
+    root_certificate_file: CertificateFile
 
 
 class GooglePlaySettings(StoreSettings):
     model_config = SettingsConfigDict(alias_generator=lambda name: f"GOOGLE_PLAY_{name.upper()}")
 
     package_name: str
-    service_account_file: FilePath
+    service_account_file: ServiceAccountFile
     notification_audience: str
     notification_email: str
