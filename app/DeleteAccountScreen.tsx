@@ -18,7 +18,6 @@ import { useDeleteAccount } from '../src/hooks/useDeleteAccount';
 import { useOpenSubscriptionManagement } from '../src/hooks/usePurchases';
 import { useRequireSignIn } from '../src/hooks/useSignIn';
 import { useUser } from '../src/hooks/useUser';
-import { showToast } from '../src/stores/toastStore';
 
 const STAGES = [
   { key: 'now', icon: 'lock-closed' },
@@ -41,14 +40,15 @@ export function DeleteAccountScreen() {
     setIsConfirming(true);
   }
 
-  function deleteAccount(userId: string) {
-    deletion.mutate(userId, {
-      onSuccess() {
-        showToast({ message: t('deletion.done', { days: RULES.deletionDays }) });
-        navigation.goBack();
-      },
-    });
-  }
+  const isRenewing =
+    user?.subscriptionStatus === 'active' || user?.subscriptionStatus === 'past_due';
+  const billingNotice = (
+    <Notice
+      icon="card"
+      message={t('deletion.billing', { store: t(`premium.store.${store}`) })}
+      action={{ label: t('premium.manage'), onPress: openManagement }}
+    />
+  );
 
   return (
     <StackScreen
@@ -75,11 +75,7 @@ export function DeleteAccountScreen() {
           />
         ))}
       </Card>
-      <Notice
-        icon="card"
-        message={t('deletion.billing', { store: t(`premium.store.${store}`) })}
-        action={{ label: t('premium.manage'), onPress: openManagement }}
-      />
+      {billingNotice}
       <PrivacyLink />
 
       {isConfirming && user && (
@@ -87,13 +83,14 @@ export function DeleteAccountScreen() {
           <AppText color="textSecondary">
             {t('deletion.confirmMessage', { account: user.email ?? user.displayName })}
           </AppText>
+          {isRenewing && billingNotice}
           {deletion.isError && <Notice tone="danger" message={t('deletion.failed')} />}
           <Button
             variant="danger"
             icon="trash"
             label={t('deletion.confirm')}
             isLoading={deletion.isPending}
-            onPress={() => deleteAccount(user.id)}
+            onPress={() => deletion.mutate(user.id, { onSuccess: () => navigation.goBack() })}
           />
           <Button
             variant="neutral"

@@ -16,6 +16,7 @@ import { useCheckout } from '../src/hooks/useCheckout';
 import { useIsPremium } from '../src/hooks/useIsPremium';
 import { useOpenSubscriptionManagement } from '../src/hooks/usePurchases';
 import { useRequireSignIn } from '../src/hooks/useSignIn';
+import { createStylesHook } from '../src/hooks/useTheme';
 import { useUser } from '../src/hooks/useUser';
 import type { User } from '../src/models/api';
 
@@ -32,6 +33,7 @@ function describeSubscription(t: TFunction, { premiumUntil, subscriptionStatus }
 
 export function PremiumScreen() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const user = useUser();
   const subscriber = useIsPremium() ? user : null;
   const checkout = useCheckout();
@@ -46,7 +48,7 @@ export function PremiumScreen() {
   }
 
   return (
-    <StackScreen dismissal="close" footer={renderFooter()}>
+    <StackScreen dismissal="close" footer={<View style={styles.footer}>{renderFooter()}</View>}>
       <View style={styles.hero}>
         <PremiumPass holderName={subscriber?.displayName} />
         <AppText
@@ -97,7 +99,16 @@ export function PremiumScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
+  footer: {
+    gap: spacing.sm,
+    marginTop: -spacing.inset,
+    marginHorizontal: -spacing.md,
+    paddingTop: spacing.inset,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
   hero: { gap: spacing.xs, marginTop: -spacing.md },
   centered: { textAlign: 'center' },
   title: { marginTop: spacing.sm },
@@ -109,4 +120,4 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.inset,
   },
   action: { paddingHorizontal: spacing.inset },
-});
+}));

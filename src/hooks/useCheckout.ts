@@ -11,7 +11,7 @@ type Outcome = DeliveryResult | 'cancelled' | 'refused' | 'unavailable';
 type Request = { type: 'buy'; accountId: string } | { type: 'restore' };
 
 /** Why the rider has no Premium after a checkout or a restore. */
-export type CheckoutStatus = Exclude<Outcome, 'verified' | 'refused'>;
+export type CheckoutStatus = Exclude<Outcome, 'verified'>;
 
 export interface Checkout {
   status: CheckoutStatus | null;
@@ -34,8 +34,9 @@ function getStatus(
 ): CheckoutStatus | null {
   // A background retry is more recent than the outcome of the rider's request.
   if (deliveryResult === 'unverified') return 'unverified';
-  if (outcome === 'unverified' || outcome === 'verified' || outcome === 'refused') return null;
-  return outcome ?? null;
+  if (outcome === undefined || outcome === 'unverified') return null;
+  // A verified purchase that leaves the rider without Premium has expired or was refunded.
+  return outcome === 'verified' ? 'none' : outcome;
 }
 
 export function useCheckout(): Checkout {

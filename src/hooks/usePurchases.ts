@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { StorePurchase } from '../models/billing';
 import { deliverPurchases, type DeliveryResult } from '../services/billing/deliverPurchases';
-import { useSessionStore } from '../stores/sessionStore';
+import { updateSessionUser, useSessionStore } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
 import { useAdapters } from './useAdapters';
 import { useServices } from './useServices';
-import { useRefreshUser } from './useUser';
 
 const RETRY_INTERVAL_MS = 30_000;
 
@@ -20,14 +19,18 @@ const getDeliveryQueryKey = (userId: string | undefined) => ['purchases', userId
 function useVerifyPurchases(): DeliverPurchases {
   const { api } = useServices();
   const { store } = useAdapters().billing;
-  const refreshUser = useRefreshUser();
   return useCallback(
     async (purchases) => {
       const result = await deliverPurchases(api, store, purchases);
-      if (result === 'verified') await refreshUser();
-      return result;
+      if (result !== 'verified') return result;
+      try {
+        updateSessionUser(await api.getUser());
+        return 'verified';
+      } catch {
+        return 'unverified';
+      }
     },
-    [api, refreshUser, store],
+    [api, store],
   );
 }
 

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
 import { usePremiumOffer, type Checkout, type CheckoutStatus } from '../../hooks/useCheckout';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useUser } from '../../hooks/useUser';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import type { Tone } from '../common/Pill';
+import { PlanCard } from './PlanCard';
 
 const NOTICE_STYLES: Record<CheckoutStatus | 'offline', { icon: IconName; tone: Tone }> = {
   cancelled: { icon: 'information-circle', tone: 'accent' },
@@ -19,6 +18,7 @@ const NOTICE_STYLES: Record<CheckoutStatus | 'offline', { icon: IconName; tone: 
   offline: { icon: 'cloud-offline', tone: 'warning' },
   unavailable: { icon: 'storefront', tone: 'warning' },
   other_account: { icon: 'person-circle', tone: 'warning' },
+  refused: { icon: 'card', tone: 'danger' },
   invalid: { icon: 'alert-circle', tone: 'danger' },
 };
 
@@ -61,11 +61,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   return (
     <>
       {checkout.status && renderNotice(checkout.status)}
-      {offer.data && (
-        <AppText variant="detail" color="textSecondary" style={styles.price}>
-          <AppText variant="heading">{offer.data.displayPrice}</AppText> {t('premium.perMonth')}
-        </AppText>
-      )}
+      {offer.data && <PlanCard displayPrice={offer.data.displayPrice} />}
       <Button
         label={user ? t('premium.subscribe') : t('premium.signInToSubscribe')}
         isLoading={offer.isPending || checkout.isBuying}
@@ -77,7 +73,3 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  price: { lineHeight: 28, textAlign: 'center' },
-});

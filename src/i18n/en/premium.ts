@@ -10,7 +10,7 @@ export const premium = {
     badge: { title: 'Premium badge', description: 'On your profile and your live trips.' },
     support: { title: 'Back the community', description: 'The map stays free for everyone.' },
   },
-  perMonth: 'per month · cancel any time',
+  plan: { title: 'Monthly plan', detail: 'Cancel any time', period: 'per month' },
   subscribe: 'Subscribe',
   signInToSubscribe: 'Sign in to subscribe',
   restore: 'Restore purchases',
@@ -20,10 +20,11 @@ export const premium = {
   renewalTerms:
     'Charged to your {{store}} account. Renews every month unless you cancel there at least 24 hours before.',
   termsOfUse: 'Terms of use',
-  refused: 'The payment was declined. Try another payment method.',
+  refused: 'The payment was declined',
   status: {
+    refused: "The store didn't complete the charge. Try another payment method.",
     cancelled: "Purchase cancelled. You weren't charged.",
-    none: 'We found no subscription on your store account.',
+    none: 'We found no active subscription on your store account.',
     pending: 'Your payment is pending. Premium starts by itself when the store confirms it.',
     unverified:
       "Your payment is safe, but we can't activate Premium yet. We'll keep trying; don't pay again.",
@@ -38,5 +39,5 @@ export const premium = {
   pastDueEnded: "Your last payment didn't go through. Premium returns as soon as it does.",
   updatePayment: 'Update payment method',
   removeAds: 'Remove ads',
-  bannerMessage: "Back everyone's map",
+  bannerMessage: 'Back the map',
 };

@@ -10,7 +10,7 @@ export const premium = {
     badge: { title: 'Insignia Premium', description: 'En tu perfil y en tus viajes en vivo.' },
     support: { title: 'Apoyas a la comunidad', description: 'El mapa sigue gratis para todos.' },
   },
-  perMonth: 'al mes · cancela cuando quieras',
+  plan: { title: 'Plan mensual', detail: 'Cancela cuando quieras', period: 'al mes' },
   subscribe: 'Suscribirme',
   signInToSubscribe: 'Inicia sesión para suscribirte',
   restore: 'Restaurar compras',
@@ -20,11 +20,12 @@ export const premium = {
   renewalTerms:
     'Se cobra a tu cuenta de {{store}} y se renueva cada mes, salvo que canceles ahí al menos 24 horas antes.',
   termsOfUse: 'Términos de uso',
-  refused: 'El pago fue rechazado. Prueba con otra forma de pago.',
+  refused: 'El pago fue rechazado',
   status: {
-    cancelled: 'Cancelaste la compra. No se hizo ningún cargo.',
-    none: 'No encontramos una suscripción en tu cuenta de la tienda.',
-    pending: 'Tu pago está pendiente. Premium se activa solo cuando la tienda lo confirme.',
+    refused: 'La tienda no completó el cobro. Prueba con otra forma de pago.',
+    cancelled: 'Compra cancelada, sin ningún cargo.',
+    none: 'No encontramos una suscripción activa en tu cuenta de la tienda.',
+    pending: 'Tu pago está pendiente. Premium se activará en cuanto la tienda lo confirme.',
     unverified:
       'Tu pago está a salvo, pero aún no podemos activar Premium. Lo seguimos intentando; no pagues de nuevo.',
     offline: 'Sin conexión. Conéctate para suscribirte.',
@@ -38,5 +39,5 @@ export const premium = {
   pastDueEnded: 'No se pudo cobrar tu suscripción. Premium vuelve en cuanto se complete el pago.',
   updatePayment: 'Actualizar forma de pago',
   removeAds: 'Quitar anuncios',
-  bannerMessage: 'Apoya el mapa de todos',
+  bannerMessage: 'Apoya el mapa',
 };
