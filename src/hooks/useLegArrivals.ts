@@ -6,7 +6,7 @@ import { type ActivityStatus, useRouteActivity } from './useActivity';
 
 export interface LegArrivals {
   status: ActivityStatus;
-  /** The vehicles of the leg's direction, relative to its boarding stop. */
+  /** The vehicles that have not left the leg behind, relative to its boarding stop. */
   arrivals: Arrival[];
 }
 
@@ -19,7 +19,9 @@ export function useLegArrivals(leg: PlanLeg | null): LegArrivals {
       direction: leg.direction,
       mode: leg.route.mode,
       riderStopIndex: leg.boardStop.index,
-      vehicles,
+      vehicles: vehicles.filter(
+        ({ distanceAlongM }) => distanceAlongM <= leg.alightStop.distanceAlongM,
+      ),
       serverTimeMs: serverNowMs,
     });
     return { status, arrivals };

@@ -4,9 +4,17 @@ import { BackHandler } from 'react-native';
 
 import type { LatLon } from '../../src/models/geo';
 import { measureDistance } from '../../src/services/geometry/distance';
+import { decodeShape, getPositionAt } from '../../src/services/geometry/shape';
 import { SAMPLE_POINTS } from '../fixtures/samplePoints';
 import type { LaunchOptions } from '../support/launchOptions';
-import { closeApp, launchApp, openTab, pressButton, server } from '../support/screenTest';
+import {
+  catalogue,
+  closeApp,
+  launchApp,
+  openTab,
+  pressButton,
+  server,
+} from '../support/screenTest';
 
 const { transferOrigin, transferDestination, nearBus39, offBus39 } = SAMPLE_POINTS;
 const TWO_TRANSFER_DESTINATION = { lat: 25.659, lon: -100.229 };
@@ -142,13 +150,16 @@ describe('an opened option', () => {
   });
 
   test('shows the vehicles of the leg in view only', async () => {
+    const { polyline } = catalogue.network.routes.find(({ id }) => id === 'bus-39').directions[0];
+    const { lat, lon } = getPositionAt(decodeShape(polyline), 2000);
     const { api } = await server.registerRider();
     await api.createReport({
       id: randomUUID(),
       routeId: 'bus-39',
       directionId: 0,
       type: 'boarded',
-      ...nearBus39,
+      lat,
+      lon,
     });
     const { mapHost } = await planTo(transferDestination);
 

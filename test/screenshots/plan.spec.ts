@@ -10,12 +10,12 @@ import { planTrip } from '../../src/services/planner/planTrip';
 import { createRecentPointsStorage } from '../support/recentPoints';
 import { test } from '../support/screenshotTest';
 
-const FUNDIDORA = { lat: 25.6845, lon: -100.2905 };
-const UNIVERSITY = { lat: 25.7255, lon: -100.3105 };
+const Y_GRIEGA = { lat: 25.6848, lon: -100.2785 };
+const UNIVERSITY = { lat: 25.7255, lon: -100.31 };
 const TEC = { lat: 25.6515, lon: -100.2905 };
 const CAMINO_REAL = { lat: 25.772, lon: -100.369 };
 const GUADALUPE = { lat: 25.677, lon: -100.226 };
-const NEAR_FUNDIDORA = { lat: 25.6845, lon: -100.2845 };
+const NEAR_Y_GRIEGA = { lat: 25.6845, lon: -100.2845 };
 const MOUNTAIN = { lat: 25.63, lon: -100.235 };
 
 function createPlanPage(page: Page, t: TFunction, index: CatalogueIndex) {
@@ -39,11 +39,11 @@ function findTwoTransferStop(index: CatalogueIndex, origin: LatLon) {
 test('picking, options and steps', async ({ page, launchApp, capture, server, index, t }) => {
   const plan = createPlanPage(page, t, index);
   await launchApp({
-    position: FUNDIDORA,
+    position: Y_GRIEGA,
     storage: createRecentPointsStorage(UNIVERSITY, TEC, GUADALUPE),
   });
 
-  const [{ route, direction, boardStop }] = planTrip(index, FUNDIDORA, UNIVERSITY).options[0].legs;
+  const [{ route, direction, boardStop }] = planTrip(index, Y_GRIEGA, UNIVERSITY).options[0].legs;
   const { lat, lon } = getPositionAt(index.getShape(direction), boardStop.distanceAlongM - 900);
   const rider = await server.registerRider();
   await rider.api.createReport({
@@ -83,9 +83,9 @@ test('a trip with a transfer', async ({ page, launchApp, capture, index, t }) =>
 
 test('a short trip', async ({ page, launchApp, capture, index, t }) => {
   const plan = createPlanPage(page, t, index);
-  await launchApp({ position: FUNDIDORA, storage: createRecentPointsStorage(NEAR_FUNDIDORA) });
+  await launchApp({ position: Y_GRIEGA, storage: createRecentPointsStorage(NEAR_Y_GRIEGA) });
   await plan.open();
-  await plan.chooseRecent(NEAR_FUNDIDORA);
+  await plan.chooseRecent(NEAR_Y_GRIEGA);
   await capture('plan-walk');
 });
 
@@ -104,7 +104,7 @@ test('no route, then two transfers', async ({ page, launchApp, capture, index, t
 
 test('no stop near the destination', async ({ page, launchApp, capture, index, t }) => {
   const plan = createPlanPage(page, t, index);
-  await launchApp({ position: FUNDIDORA, storage: createRecentPointsStorage(MOUNTAIN) });
+  await launchApp({ position: Y_GRIEGA, storage: createRecentPointsStorage(MOUNTAIN) });
   await plan.open();
   await plan.chooseRecent(MOUNTAIN);
   await capture('plan-no-stop-nearby');

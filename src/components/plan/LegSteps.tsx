@@ -4,15 +4,15 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { useOpenRouteOnMap } from '../../hooks/useOpenRoute';
+import { useRouteLineColor } from '../../hooks/useRouteLineColor';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { PlanOption } from '../../models/plan';
-import { getRouteColor } from '../../utils/color';
 import { formatDistance } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { RouteBadge } from '../route/RouteBadge';
-import { formatTravelTime, MIN_SHOWN_WALK_M } from './planText';
+import { formatStopAction, formatTravelTime, MIN_SHOWN_WALK_M } from './planText';
 
 const RAIL_WIDTH = 24;
 const STOP_SIZE = 16;
@@ -63,12 +63,14 @@ export function LegSteps({ option: { legs, finalWalkM }, legIndex, liveStatus }:
   const styles = useStyles();
   const openRouteOnMap = useOpenRouteOnMap();
   const { route, direction, walkM, boardStop, alightStop, rideSeconds } = legs[legIndex];
-  const color = getRouteColor(route);
+  const color = useRouteLineColor(route);
   const nextLeg = legs[legIndex + 1];
   const nextWalkM = nextLeg?.walkM ?? finalWalkM;
   const rideSummary = [
     t('common.towards', { headsign: direction.headsign }),
-    t('plan.stopCount', { count: alightStop.index - boardStop.index }),
+    t(route.mode === 'metro' ? 'plan.stationCount' : 'plan.stopCount', {
+      count: alightStop.index - boardStop.index,
+    }),
     formatTravelTime(t, rideSeconds),
   ].join(' · ');
 
@@ -79,7 +81,7 @@ export function LegSteps({ option: { legs, finalWalkM }, legIndex, liveStatus }:
       )}
       <View>
         <StopStep color={color}>
-          <AppText variant="detailStrong">{t('plan.boardAt', { stop: boardStop.name })}</AppText>
+          <AppText variant="detailStrong">{formatStopAction(t, 'board', boardStop)}</AppText>
           <Touchable
             accessibilityHint={t('plan.openRoute')}
             onPress={() => openRouteOnMap(route.id, direction.directionId)}
@@ -99,7 +101,7 @@ export function LegSteps({ option: { legs, finalWalkM }, legIndex, liveStatus }:
           </Touchable>
         </StopStep>
         <StopStep color={color} isLast>
-          <AppText variant="detailStrong">{t('plan.alightAt', { stop: alightStop.name })}</AppText>
+          <AppText variant="detailStrong">{formatStopAction(t, 'alight', alightStop)}</AppText>
         </StopStep>
       </View>
       {nextWalkM >= MIN_SHOWN_WALK_M && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { PlanOption } from '../../models/plan';
 import { formatDistance, formatFare } from '../../utils/format';
@@ -69,6 +70,7 @@ function LegChain({ option: { legs, finalWalkM } }: { option: PlanOption }) {
 export function OptionCard({ option, isShown, hasRouteNames, onPress }: OptionCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { fare, legs } = option;
   const doesPaymentVary =
     fare.paymentMethods.length === 0 && fare.legs.some((leg) => leg.paymentMethods.length > 0);
@@ -78,7 +80,7 @@ export function OptionCard({ option, isShown, hasRouteNames, onPress }: OptionCa
       <View style={styles.header}>
         <AppText variant="subheading">{formatTravelTime(t, option.durationSeconds)}</AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.grow}>
-          {formatTransferCount(t, option)}
+          {!isCompact && formatTransferCount(t, option)}
         </AppText>
         <AppText variant={fare.totalCentavos === null ? 'detailStrong' : 'heading'}>
           {formatFare(t, fare.totalCentavos)}

@@ -1,4 +1,3 @@
-import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,20 +8,32 @@ import type { Plan, PlanOption, PlanWalk } from '../../models/plan';
 import { formatDistance } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { MapPanel, type MapPanelHandle } from '../common/MapPanel';
+import { MapPanel } from '../common/MapPanel';
 import { Touchable } from '../common/Touchable';
 import { OptionCard } from './OptionCard';
 import { formatTravelTime } from './planText';
+import { usePanelToggle } from './usePanelToggle';
 
 interface OptionsPanelProps {
   plan: Plan;
   shownOption: PlanOption | null;
-  notice: ReactNode;
+  /** Present when the rider has moved away from the planned "My location". */
+  onRefreshLocation?: () => void;
   onOpenOption: (optionId: string) => void;
   onCoveredHeightChange: (height: number) => void;
 }
 
 const getBadgeSequence = ({ legs }: PlanOption) => legs.map(({ route }) => route.code).join();
+
+function HeaderLink({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <Touchable onPress={() => onPress()} style={useStyles().link}>
+      <AppText variant="detailStrong" color="accent" numberOfLines={1}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
 
 function WalkCard({ walk }: { walk: PlanWalk }) {
   const { t } = useTranslation();
@@ -44,15 +55,15 @@ function WalkCard({ walk }: { walk: PlanWalk }) {
 export function OptionsPanel({
   plan: { walk, options },
   shownOption,
-  notice,
+  onRefreshLocation,
   onOpenOption,
   onCoveredHeightChange,
 }: OptionsPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const panelRef = useRef<MapPanelHandle>(null);
+  const { isExpanded, toggle, panelProps } = usePanelToggle();
   // A second card must leave enough map to show the trip.
-  const visibleCardCount = useIsCompact() || notice || options[0]?.legs.length > 2 ? 1 : 2;
+  const visibleCardCount = useIsCompact() || options[0]?.legs.length > 2 ? 1 : 2;
 
   const badgeSequences = options.map(getBadgeSequence);
   const cards = [
@@ -73,7 +84,7 @@ export function OptionsPanel({
 
   return (
     <MapPanel
-      ref={panelRef}
+      {...panelProps}
       onCoveredHeightChange={onCoveredHeightChange}
       details={
         <View style={styles.list}>
@@ -86,18 +97,22 @@ export function OptionsPanel({
     >
       <View style={styles.list}>
         <View style={styles.header}>
-          <AppText variant="caption" color="textSecondary" style={styles.note}>
-            {t('plan.estimatedTimes')}
-          </AppText>
+          {onRefreshLocation ? (
+            <HeaderLink label={t('plan.refreshRiderLocation')} onPress={onRefreshLocation} />
+          ) : (
+            <AppText variant="caption" color="textSecondary">
+              {t('plan.estimatedTimes')}
+            </AppText>
+          )}
           {hiddenCards.length > 0 && (
-            <Touchable onPress={() => panelRef.current?.expand()} style={styles.showAll}>
-              <AppText variant="detailStrong" color="accent">
-                {t('plan.showAllOptions', { total: cards.length })}
-              </AppText>
-            </Touchable>
+            <HeaderLink
+              label={
+                isExpanded ? t('plan.showMap') : t('plan.showAllOptions', { count: options.length })
+              }
+              onPress={toggle}
+            />
           )}
         </View>
-        {notice}
         {cards.slice(0, visibleCardCount)}
       </View>
     </MapPanel>
@@ -109,11 +124,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.inset,
     paddingHorizontal: spacing.sm,
   },
-  note: { flex: 1 },
-  showAll: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -14 },
+  link: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -14 },
   footnote: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   walkCard: {
     flexDirection: 'row',

@@ -11,7 +11,7 @@ import type { PlanLeg } from '../../models/plan';
 import type { Arrival } from '../../services/arrivals/arrivals';
 import { TransitMap } from '../map/TransitMap';
 import { createVehicleMarker } from '../map/vehicleMarkers';
-import { createEndpointPins, createTripScene } from './planScene';
+import { createApproachLines, createEndpointPins, createTripScene } from './planScene';
 
 interface PlanMapProps {
   trip: PlanEndpoints;
@@ -51,8 +51,14 @@ export function PlanMap({ trip, options, crosshair, leg, arrivals, rider, insets
     return arrivals.map((arrival) => createVehicleMarker(t, leg.route, shape, arrival));
   }, [arrivals, index, leg, t]);
 
+  const lines = useMemo(
+    () => [...(leg ? createApproachLines(index, leg, arrivals) : []), ...(scene?.lines ?? [])],
+    [arrivals, index, leg, scene],
+  );
+
   const sharedProps = { pins: createEndpointPins(trip), rider, insets };
-  if (!pickingKind) return <TransitMap {...sharedProps} {...scene} vehicles={vehicles} />;
+  if (!pickingKind)
+    return <TransitMap {...sharedProps} {...scene} lines={lines} vehicles={vehicles} />;
   return (
     <TransitMap
       {...sharedProps}

@@ -1,10 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { LegArrivals } from '../../hooks/useLegArrivals';
 import type { PlanEndpoints } from '../../hooks/usePlanEndpoints';
 import type { PlanOptions } from '../../hooks/usePlanOptions';
 import type { LatLon } from '../../models/geo';
-import { Notice } from '../common/Notice';
 import { LegLiveStatus } from './LegLiveStatus';
 import { NoRoutePanel } from './NoRoutePanel';
 import { OptionsPanel } from './OptionsPanel';
@@ -27,7 +24,6 @@ export function PlanPanel({
   legArrivals,
   onCoveredHeightChange,
 }: PlanPanelProps) {
-  const { t } = useTranslation();
   const { plan, openedOption } = options;
 
   if (trip.pickingKind) {
@@ -62,24 +58,11 @@ export function PlanPanel({
   }
 
   if (plan && (plan.walk || plan.options.length > 0)) {
-    const refreshAction = {
-      label: t('plan.refreshRiderLocation'),
-      onPress: trip.refreshRiderLocation,
-    };
     return (
       <OptionsPanel
         plan={plan}
         shownOption={options.shownOption}
-        notice={
-          trip.isRiderLocationStale && (
-            <Notice
-              icon="navigate"
-              tone="accent"
-              message={t('plan.riderMoved')}
-              action={refreshAction}
-            />
-          )
-        }
+        onRefreshLocation={trip.isRiderLocationStale ? trip.refreshRiderLocation : undefined}
         onOpenOption={options.openOption}
         onCoveredHeightChange={onCoveredHeightChange}
       />

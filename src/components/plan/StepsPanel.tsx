@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,11 +10,12 @@ import { formatFare } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
-import { MapPanel, type MapPanelHandle } from '../common/MapPanel';
+import { MapPanel } from '../common/MapPanel';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { FareBreakdown } from './FareBreakdown';
 import { LegSteps } from './LegSteps';
 import { formatTransferCount, formatTravelTime } from './planText';
+import { usePanelToggle } from './usePanelToggle';
 
 interface StepsPanelProps {
   option: PlanOption;
@@ -37,13 +38,13 @@ export function StepsPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const panelRef = useRef<MapPanelHandle>(null);
+  const { isExpanded, toggle, panelProps } = usePanelToggle();
   const { legs, fare, durationSeconds } = option;
   const steps = <LegSteps option={option} legIndex={legIndex} liveStatus={liveStatus} />;
 
   return (
     <MapPanel
-      ref={panelRef}
+      {...panelProps}
       onCoveredHeightChange={onCoveredHeightChange}
       details={
         <View style={styles.section}>
@@ -61,7 +62,9 @@ export function StepsPanel({
               {formatTravelTime(t, durationSeconds)}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {`${formatTransferCount(t, option)} · ${t('plan.estimated')}`}
+              {isCompact
+                ? t('plan.estimatedTime')
+                : `${t('plan.estimatedTime')} · ${formatTransferCount(t, option)}`}
             </AppText>
           </View>
           <AppText variant={fare.totalCentavos === null ? 'detailStrong' : 'heading'}>
@@ -81,10 +84,10 @@ export function StepsPanel({
         )}
         {isCompact ? (
           <Button
-            label={t('plan.showSteps')}
+            label={t(isExpanded ? 'plan.showMap' : 'plan.showSteps')}
             variant="tinted"
             size="small"
-            onPress={() => panelRef.current?.expand()}
+            onPress={toggle}
           />
         ) : (
           steps

@@ -3,6 +3,7 @@ import type { CatalogueIndex } from '../../models/catalogue';
 import type { LatLon } from '../../models/geo';
 import type { MapCamera, MapLine, MapPin, MapStop } from '../../models/map';
 import type { PlanLeg, PlanOption } from '../../models/plan';
+import type { Arrival } from '../../services/arrivals/arrivals';
 import { sliceShape } from '../../services/geometry/shape';
 import { getRouteColor } from '../../utils/color';
 
@@ -77,6 +78,19 @@ export function createTripScene(index: CatalogueIndex, input: TripSceneInput): T
       maxZoom: MAX_FIT_ZOOM,
     },
   };
+}
+
+/** Returns the line from the farthest of `arrivals` to the boarding stop, if one is before it. */
+export function createApproachLines(
+  index: CatalogueIndex,
+  leg: PlanLeg,
+  arrivals: Arrival[],
+): MapLine[] {
+  const toM = leg.boardStop.distanceAlongM;
+  const fromM = Math.min(...arrivals.map(({ vehicle }) => vehicle.distanceAlongM));
+  if (fromM >= toM) return [];
+  const points = sliceShape(index.getShape(leg.direction), fromM, toM).map(toLatLon);
+  return [{ id: 'approach', kind: 'muted', color: getRouteColor(leg.route), points }];
 }
 
 /**

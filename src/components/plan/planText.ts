@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { Stop } from '../../models/api';
 import type { CatalogueIndex } from '../../models/catalogue';
 import type { LatLon } from '../../models/geo';
 import type { Endpoint, PlanOption } from '../../models/plan';
@@ -37,6 +38,12 @@ export function describePoint(
     detail: t('plan.stopDistance', { distance: formatDistance(match.distanceM) }),
     hasStopNearby: true,
   };
+}
+
+/** "Board at Alameda", or "Board near Alameda" for a stop that is named after a landmark. */
+export function formatStopAction(t: TFunction, action: 'board' | 'alight', { name }: Stop): string {
+  const stop = name.replace(APPROXIMATE_STOP_PREFIX, '');
+  return t(stop === name ? `plan.${action}At` : `plan.${action}Near`, { stop });
 }
 
 export function getEndpointLabel(t: TFunction, index: CatalogueIndex, endpoint: Endpoint): string {
