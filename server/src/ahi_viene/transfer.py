@@ -21,8 +21,8 @@ def copy_rows(source: Database, destination: Database) -> int:
             if writer.execute(select(table).limit(1)).first():
                 raise TransferError(f"table {table.name} of {destination.url} is not empty.")
             rows = reader.execute(select(table).execution_options(yield_per=BATCH_SIZE))
-            for batch in rows.mappings().partitions():
-                writer.execute(table.insert(), batch)
+            for batch in rows.partitions():
+                writer.execute(table.insert(), [row._asdict() for row in batch])
                 row_count += len(batch)
             if not destination.is_sqlite:
                 _advance_sequence(writer, table)

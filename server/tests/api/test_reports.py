@@ -72,6 +72,10 @@ def test_an_unknown_route_is_not_found(client, rider):
     assert get_error(client.get("/reports?routeId=unknown")) == (404, "route_not_found")
 
 
+def test_a_poll_must_name_a_route(client):
+    assert get_error(client.get("/reports")) == (422, "validation_error")
+
+
 def test_a_second_report_after_a_minute_waits_and_earns_nothing(rider, clock):
     rider.send_report()
     clock.advance(60)
