@@ -130,7 +130,11 @@ export function MapPanel({
             snapPoints={snapPoints}
             onChange={setSnapIndex}
           >
-            <BottomSheetScrollView ref={scrollRef} showsVerticalScrollIndicator={false}>
+            <BottomSheetScrollView
+              ref={scrollRef}
+              style={styles.content}
+              showsVerticalScrollIndicator={false}
+            >
               <View onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}>
                 {children}
               </View>
@@ -159,6 +163,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },
+  content: { backgroundColor: colors.surface },
   shadow: {
     position: 'absolute',
     left: 0,

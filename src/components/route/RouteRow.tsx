@@ -10,7 +10,6 @@ import { RouteBadge } from './RouteBadge';
 interface RouteRowProps extends AccessibilityProps {
   route: Route;
   detail: string;
-  detailLineCount?: number;
   trailing?: ReactNode;
   onPress: () => void;
 }
@@ -19,7 +18,6 @@ interface RouteRowProps extends AccessibilityProps {
 export function RouteRow({
   route,
   detail,
-  detailLineCount = 1,
   trailing,
   onPress,
   ...accessibilityProps
@@ -31,12 +29,7 @@ export function RouteRow({
         <AppText variant="bodyStrong" numberOfLines={3} style={styles.name}>
           {route.name}
         </AppText>
-        <AppText
-          variant="detail"
-          color="textSecondary"
-          numberOfLines={detailLineCount}
-          style={styles.detail}
-        >
+        <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.detail}>
           {detail}
         </AppText>
       </View>
