@@ -33,6 +33,7 @@ test('acceptance check 12: deletion signs out, and signing in again says "accoun
   await page.getByRole('button', { name: 'Delete my data' }).click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Yes, delete for good' }).click();
+  await expect(page.getByText(/remove your data within 30 days/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByLabel('E-mail').fill(rider.email);
