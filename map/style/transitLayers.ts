@@ -99,9 +99,22 @@ export function createTransitLayers(palette: Palette): LayerSpecification[] {
   ];
 }
 
-/** Stop names and the area of each stop and marker, which take priority over every other label. */
+/** Stop names, and the areas of lines, stops and markers, which the base map's labels avoid. */
 export function createTransitLabelLayers(palette: Palette): LayerSpecification[] {
   return [
+    {
+      id: 'line-area',
+      type: 'symbol',
+      source: 'lines',
+      layout: {
+        ...AREA_LAYOUT,
+        'symbol-placement': 'line',
+        'symbol-spacing': 10,
+        'icon-image': MARKER_AREA_IMAGE_ID,
+        'icon-size': 0.25,
+        'icon-rotation-alignment': 'viewport',
+      },
+    },
     {
       id: 'label-stop',
       type: 'symbol',
