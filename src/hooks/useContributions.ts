@@ -35,7 +35,7 @@ export function useContributions(): ContributionsState {
     items,
     status,
     loadMore: () => {
-      if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+      if (query.hasNextPage && status === 'ready') void query.fetchNextPage();
     },
     retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
   };

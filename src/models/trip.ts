@@ -33,7 +33,7 @@ export interface TripSession {
 }
 
 /** A Stop that the server has not confirmed. */
-export interface PendingStop {
+interface PendingStop {
   tripId: string;
   elapsedSeconds: number;
 }

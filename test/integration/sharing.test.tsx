@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createCatalogueIndex } from '../../src/services/catalogue/catalogueIndex';
 import { findTripRoute } from '../../src/services/trip/tripRoute';
 import { SAMPLE_POINTS } from '../fixtures/samplePoints';
+import { PASSWORD } from '../support/devServer';
 import {
   catalogue,
   closeApp,
@@ -27,6 +29,14 @@ async function launchSharing(consentLabel = 'Agree and share') {
   await screen.findByText('Sharing');
   const { activeTrip } = await app.rider.api.getUser();
   return { ...app, tripId: activeTrip.id };
+}
+
+async function setAppState(state: 'active' | 'background') {
+  AppState.currentState = state;
+  const subscriptions = AppState.addEventListener.mock.calls.filter(
+    ([event]) => event === 'change',
+  );
+  await act(async () => subscriptions.forEach(([, listener]) => listener(state)));
 }
 
 test('acceptance check 7: stopping a trip after 5 minutes ends it and adds 5 points', async () => {
@@ -65,6 +75,33 @@ test('a denied location permission keeps the explanation open and offers Setting
   await pressButton('Open settings');
 
   expect(location.getSettingsOpenCount()).toBe(1);
+});
+
+test('a guest signs in and continues to the explanation', async () => {
+  const { email } = await server.registerRider();
+  await launchAtStop({ rider: undefined });
+  await pressButton('Share my trip');
+
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Nobody knows it is you')).toBeOnTheScreen();
+});
+
+test('a trip that starts on a locked phone is paused until the next foreground', async () => {
+  const { location } = await launchAtStop();
+  location.setLocked(true);
+  await pressButton('Share my trip');
+  await pressButton('Agree and share');
+  await screen.findByText('Paused');
+  await setAppState('background');
+
+  location.setLocked(false);
+  await setAppState('active');
+
+  await screen.findByText('Sharing');
+  expect(location.isBackgroundRunning()).toBe(true);
 });
 
 test('a rider 400 m from the route starts no trip', async () => {

@@ -7,9 +7,6 @@ function getFirstStop(index, code: string) {
   return { routeId: route.id, directionId: 0, lat, lon } as const;
 }
 
-// The Profile tab covers the map, whose software rendering is the slowest part of a launch.
-test.beforeEach(({ page }) => page.route('**/map.html', (route) => route.fulfill({ body: '' })));
-
 test('the profile of a guest', async ({ page, capture, launchApp, t }) => {
   await launchApp();
   await page.getByRole('tab', { name: t('common.tabs.Profile') }).click();

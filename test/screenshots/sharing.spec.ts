@@ -65,6 +65,7 @@ test('a first shared trip', async ({ page, capture, launchApp, press, ride, serv
   await page.getByRole('tab', { name: t('common.tabs.Map') }).click();
 
   await moveTo(page, ride.stopBeforeExit);
+  await expect(page.frameLocator('iframe').getByRole('button').first()).toBeInViewport();
   await capture('sharing-exit-near');
 
   await moveTo(page, ride.exitStop);

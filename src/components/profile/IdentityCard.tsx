@@ -28,9 +28,7 @@ export function IdentityCard({ user }: { user: User }) {
           </AppText>
         </View>
         <View style={styles.name}>
-          <AppText variant="heading" numberOfLines={2}>
-            {user.displayName}
-          </AppText>
+          <AppText variant="heading">{user.displayName}</AppText>
           {isPremium && <PremiumBadge />}
           {!isPremium && user.email !== null && (
             <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.email}>

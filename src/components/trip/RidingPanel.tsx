@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RULES } from '../../constants/rules.generated';
-import { radii, spacing } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import type { ActiveTrip } from '../../hooks/useActiveTrip';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -17,7 +17,7 @@ function ExitStopRow({ activeTrip, stopsLeft }: { activeTrip: ActiveTrip; stopsL
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const lineCount = useIsCompact() ? 1 : 2;
+  const isCompact = useIsCompact();
   const { exitStop, session } = activeTrip;
   const isNear = exitStop !== null && session.isExitAlertShown;
 
@@ -36,15 +36,15 @@ function ExitStopRow({ activeTrip, stopsLeft }: { activeTrip: ActiveTrip; stopsL
         color={isNear ? 'warning' : 'accent'}
       />
       <View style={styles.grow}>
-        <AppText variant="detailStrong" numberOfLines={2}>
+        <AppText variant={isCompact ? 'captionStrong' : 'detailStrong'} numberOfLines={2}>
           {exitStop
             ? t('trip.riding.exitAt', { stop: exitStop.name })
             : t('trip.riding.chooseExit')}
         </AppText>
         <AppText
-          variant="detail"
+          variant={isCompact ? 'caption' : 'detail'}
           color={isNear ? 'warning' : 'textSecondary'}
-          numberOfLines={lineCount}
+          numberOfLines={2}
         >
           {detail}
         </AppText>
@@ -69,10 +69,10 @@ export function RidingPanel({ activeTrip }: { activeTrip: ActiveTrip }) {
   return (
     <View style={[styles.panel, isCompact && styles.compactPanel]}>
       <View>
-        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+        <AppText variant={isCompact ? 'caption' : 'detail'} color="textSecondary" numberOfLines={1}>
           {`${nextStop ? nextStopLabel : t('trip.riding.lastStop')} · ${t('common.towards', { headsign: direction.headsign })}`}
         </AppText>
-        <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} numberOfLines={2}>
+        <AppText role="heading" variant={isCompact ? 'bodyStrong' : 'heading'} numberOfLines={2}>
           {(nextStop ?? stops[stops.length - 1]).name}
         </AppText>
       </View>
@@ -106,12 +106,13 @@ export function RidingPanel({ activeTrip }: { activeTrip: ActiveTrip }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   panel: { gap: 10, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  compactPanel: { gap: spacing.xs, paddingBottom: spacing.inset },
+  compactPanel: { gap: spacing.xs, paddingHorizontal: spacing.inset, paddingBottom: spacing.inset },
   grow: { flex: 1 },
   exitRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.inset,
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.inset,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

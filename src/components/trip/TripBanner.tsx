@@ -5,6 +5,7 @@ import type { IconName } from '../../constants/icons';
 import { RULES } from '../../constants/rules.generated';
 import { MIN_TOUCH_SIZE, radii, shadows, spacing, type ColorName } from '../../constants/theme';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useNow } from '../../hooks/useNow';
@@ -72,6 +73,7 @@ function SessionBanner({ session }: { session: TripSession }) {
   const openRouteOnMap = useOpenRouteOnMap();
   const nowMs = useNow(1000, useIsScreenVisible());
   const isOffline = useIsOffline();
+  const isCompact = useIsCompact();
   const trackingMode = useTripStore((state) => state.trackingMode);
   const isUploadFailing = useTripStore((state) => state.isUploadFailing) || isOffline;
   const { routeId, directionId, pointsEarned } = session.trip;
@@ -83,16 +85,20 @@ function SessionBanner({ session }: { session: TripSession }) {
     <View style={styles.banner}>
       <View style={styles.row}>
         <Touchable onPress={() => openRouteOnMap(routeId, directionId)} style={styles.summary}>
-          {route && <RouteBadge route={route} />}
+          {route && <RouteBadge route={route} size={isCompact ? 'small' : 'regular'} />}
           <View style={styles.text}>
             <View style={styles.title}>
               <Icon size={17} {...STATUS_ICONS[status]} />
-              <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
+              <AppText
+                variant={isCompact ? 'detailStrong' : 'bodyStrong'}
+                numberOfLines={1}
+                style={styles.text}
+              >
                 {t(`trip.status.${status}`)}
               </AppText>
             </View>
             <AppText
-              variant="detail"
+              variant={isCompact ? 'caption' : 'detail'}
               color="textSecondary"
               numberOfLines={1}
               style={styles.figures}

@@ -22,7 +22,7 @@ export function TripRouteLine({ target, pill }: TripRouteLineProps) {
     <View style={styles.row}>
       <RouteBadge route={tripRoute.route} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {tripRoute.route.name}
         </AppText>
         <AppText variant="detail" color="textSecondary" numberOfLines={1}>

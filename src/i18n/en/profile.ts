@@ -9,7 +9,7 @@ export const profile = {
   signOut: 'Sign out',
   signingOut: 'Signing out…',
   deleteData: 'Delete my data',
-  language: { label: 'Language', system: 'Automatic', es: 'Español', en: 'English' },
+  language: { label: 'Language', system: 'System', es: 'Español', en: 'English' },
   source: 'Routes: {{name}}',
   sampleData: 'Sample data: routes and fares are illustrative.',
   guest: {

@@ -10,7 +10,7 @@ export const trip = {
     starting: 'Connecting…',
     foreground_only: 'Sharing',
     paused: 'Paused',
-    offline: 'Reconnecting…',
+    offline: 'Reconnecting',
     off_route: 'Off route',
     interrupted: 'Interrupted',
     weak_signal: 'Weak signal',

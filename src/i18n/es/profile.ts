@@ -9,7 +9,7 @@ export const profile = {
   signOut: 'Cerrar sesión',
   signingOut: 'Cerrando sesión…',
   deleteData: 'Eliminar mis datos',
-  language: { label: 'Idioma', system: 'Automático', es: 'Español', en: 'English' },
+  language: { label: 'Idioma', system: 'Sistema', es: 'Español', en: 'English' },
   source: 'Rutas: {{name}}',
   sampleData: 'Datos de muestra: las rutas y tarifas son ilustrativas.',
   guest: {

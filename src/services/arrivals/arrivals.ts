@@ -3,7 +3,7 @@ import { getAgeSeconds, isExpired, isFaded } from '../activity/age';
 import { estimateArrival, type ArrivalEstimate } from './estimate';
 import { findClosestStopIndex, findNextStopIndex } from './stopIndexes';
 
-export interface ArrivalQuery {
+interface ArrivalQuery {
   direction: Pick<RouteDirection, 'directionId' | 'stopDistancesM'>;
   mode: TransitMode;
   /** Null when the rider has neither a location nor a chosen stop. */

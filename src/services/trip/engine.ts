@@ -14,7 +14,7 @@ import { createTracker } from './tracker';
 import { findTripRoute, type TripTarget } from './tripRoute';
 import { createUploader, isStale } from './uploader';
 
-export interface TripEngineOptions {
+interface TripEngineOptions {
   api: TripApi;
   location: LocationAdapter;
   notifier: LocalNotifier;
