@@ -5,6 +5,7 @@ import { useCatalogueSync } from '../src/hooks/useCatalogue';
 import { useConnectivityMonitor } from '../src/hooks/useConnectivityMonitor';
 import { useFavouritesSync } from '../src/hooks/useFavouritesSync';
 import { useIsAppActive } from '../src/hooks/useIsAppActive';
+import { useKeepAwake } from '../src/hooks/useKeepAwake';
 import { useLanguageSync } from '../src/hooks/useLanguageSync';
 import { usePurchaseSync } from '../src/hooks/usePurchases';
 import { usePushMessages, usePushRegistration } from '../src/hooks/usePush';
@@ -21,6 +22,7 @@ export function AppEffects() {
   useConnectivityMonitor();
   useCatalogueSync();
   useLocationWatcher();
+  useKeepAwake();
   useUserSync();
   useFavouritesSync();
   usePurchaseSync();

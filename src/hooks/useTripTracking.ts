@@ -1,21 +1,18 @@
 import { useCallback, useEffect } from 'react';
 
 import { useSessionStore } from '../stores/sessionStore';
-import { useTripStore } from '../stores/tripStore';
 import { useAdapters } from './useAdapters';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsOffline } from './useIsOffline';
 import { useRefreshLocationPermission } from './useRiderLocation';
 import { useServices } from './useServices';
 
-/** Restores the trip at launch, in the foreground and on reconnection; keeps the screen awake. */
+/** Restores the trip at launch, in the foreground and on reconnection. */
 export function useTripLifecycle(): void {
-  const { keepAwake } = useAdapters();
   const { tripEngine } = useServices();
   const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
   const userId = useSessionStore((state) => state.user?.id);
-  const isSharing = useTripStore((state) => state.session?.isPaused === false);
 
   useEffect(() => {
     if (isAppActive) void tripEngine.updateTracking();
@@ -24,13 +21,6 @@ export function useTripLifecycle(): void {
   useEffect(() => {
     if (isAppActive && !isOffline && userId !== undefined) void tripEngine.synchronize();
   }, [isAppActive, isOffline, tripEngine, userId]);
-
-  useEffect(() => {
-    if (!isSharing || !isAppActive) return undefined;
-    // Android rejects both calls while it has no activity, when there is no screen to keep awake.
-    keepAwake.activate().catch(() => undefined);
-    return () => void keepAwake.deactivate().catch(() => undefined);
-  }, [isAppActive, isSharing, keepAwake]);
 }
 
 /** Each action prompts for its permission, or opens Settings when the system no longer does. */

@@ -122,6 +122,12 @@ describe('arrivals', () => {
     expect(app.mapHost.getScene().camera).toMatchObject({ type: 'fit' });
   });
 
+  test('the alert keeps the screen on, since it needs the app open', async () => {
+    const app = await launchApp(WAITING);
+    await pressButton("Tell me when it's close");
+    await waitFor(() => expect(app.keepAwake.isActive()).toBe(true));
+  });
+
   test('the alert notifies once, from another tab, when a vehicle comes within three stops', async () => {
     await reportAt(server, locate(4));
     const app = await launchApp(WAITING);
