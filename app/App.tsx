@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '../src/components/common/ToastHost';
+import { ThemeProvider } from '../src/components/layout/ThemeProvider';
 import { AdaptersContext } from '../src/hooks/useAdapters';
 import { ServicesContext, type Services } from '../src/hooks/useServices';
 import type { Adapters } from '../src/models/adapters';
@@ -40,11 +41,13 @@ export function App({ adapters, services }: AppProps) {
         <QueryClientProvider client={services.queryClient}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <StatusBar style="auto" />
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <RootNavigator />
-              </ErrorBoundary>
-              <ToastHost />
+              <ThemeProvider>
+                <StatusBar style="auto" />
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <ToastHost />
+              </ThemeProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </QueryClientProvider>

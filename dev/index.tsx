@@ -3,6 +3,7 @@ import { Suspense, use } from 'react';
 
 import { App } from '../app/App';
 import { createServices } from '../app/createServices';
+import { ThemeProvider } from '../src/components/layout/ThemeProvider';
 import { automation } from './automation';
 import { DevControls } from './controls/DevControls';
 import { createFakes } from './createFakes';
@@ -23,9 +24,11 @@ function DevApp() {
   return (
     <>
       <App {...use(appProps)} />
-      <fakes.billing.Overlay />
-      <fakes.googleSignIn.Overlay />
-      {!automation && <DevControls fakes={fakes} />}
+      <ThemeProvider>
+        <fakes.billing.Overlay />
+        <fakes.googleSignIn.Overlay />
+        {!automation && <DevControls fakes={fakes} />}
+      </ThemeProvider>
     </>
   );
 }

@@ -1,9 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from '../constants/theme';
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** Returns a hook that gives the style sheet of the current theme. */
