@@ -12,7 +12,7 @@ const DISTRICT_STOP_SPACING_M = 450;
 const HIGHWAY_RANKS = ['trunk', 'primary', 'secondary', 'tertiary', 'residential', 'pedestrian'];
 
 const districts = readTable<'name' | 'tag' | 'lat' | 'lon'>('labels')
-  .filter((label) => label.tag === 'place=neighbourhood')
+  .filter((label) => label.tag === 'place=suburb')
   .map((label) => ({ name: label.name, position: parsePosition(label) }));
 
 export function createJunctionStop(street: Street, crossStreet: Street, position: Position): Stop {
