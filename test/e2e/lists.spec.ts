@@ -6,7 +6,7 @@ test('acceptance check 1: "1" with the Metro filter lists only Metro routes cont
   launchApp,
 }) => {
   await launchApp();
-  await page.getByRole('button', { name: 'Which route are you waiting for?' }).click();
+  await page.getByRole('button', { name: 'Find your route' }).click();
   await page.getByRole('searchbox').fill('1');
   const results = page.getByLabel('Search results').getByRole('button');
   await expect(results.filter({ hasText: 'San Nicolás – Tecnológico' })).toBeVisible();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import { SAMPLE_POINTS } from '../fixtures/samplePoints';
+import { reportAt } from '../support/contributions';
 import { catalogue, launchApp, openTab, pressButton, server } from '../support/screenTest';
 
 const getListedNames = () => {
@@ -12,22 +12,13 @@ const getListedNames = () => {
     .filter((text) => routeNames.includes(text));
 };
 
-async function reportOnBus39(details = {}) {
-  const { api } = await server.registerRider();
-  await api.createReport({
-    id: randomUUID(),
-    routeId: 'bus-39',
-    directionId: 0,
-    type: 'boarded',
-    ...SAMPLE_POINTS.betweenTwoRoutes,
-    lon: -100.3294,
-    ...details,
-  });
+function reportOnBus39(position, crowding = null) {
+  return reportAt(server, { routeId: 'bus-39', directionId: 0, ...position }, 'boarded', crowding);
 }
 
 describe('Route Search', () => {
   async function searchFor(query: string) {
-    await pressButton('Which route are you waiting for?');
+    await pressButton('Find your route');
     fireEvent.changeText(await screen.findByLabelText('Search routes'), query);
   }
 
@@ -86,7 +77,7 @@ describe('Nearby', () => {
   });
 
   test("shows the age of each route's latest report", async () => {
-    await reportOnBus39();
+    await reportOnBus39(SAMPLE_POINTS.nearBus39);
     await server.advanceClock(180);
     await launchNearby();
     expect(await (await findRow(/Camino Real/)).findByText('3 min ago')).toBeVisible();
@@ -109,7 +100,7 @@ describe('Nearby', () => {
     fireEvent(screen.getByLabelText('Nearby routes'), 'touchEnd');
 
     // A recycled row keeps its position in the tree, so the distance identifies the order.
-    expect(await screen.findByRole('button', { name: /Cumbres.*200 m/ })).toBeVisible();
+    expect(await (await findRow(/Cumbres/)).findByText('200 m')).toBeVisible();
   });
 
   test('opens the settings when location is denied', async () => {
@@ -169,7 +160,7 @@ describe('Route Detail', () => {
   });
 
   test('shows a report in the feed and as a vehicle among the stops', async () => {
-    await reportOnBus39({ lat: 25.7745, lon: -100.3717, crowding: 'high' });
+    await reportOnBus39({ lat: 25.7745, lon: -100.3717 }, 'high');
     await launchRouteDetail();
     expect(await screen.findByText('Someone boarded')).toBeVisible();
     expect(screen.getByText(/^Camino Real \/ .* · To Tec · Packed$/)).toBeVisible();

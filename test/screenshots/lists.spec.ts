@@ -1,12 +1,16 @@
 import { findNearbyRoutes } from '../../src/services/nearby/findNearbyRoutes';
+import { reportAt } from '../support/contributions';
+import { findBus39 } from '../support/screenshotRoutes';
 import { expect, test } from '../support/screenshotTest';
 
-const DOWNTOWN = { lat: 25.6755, lon: -100.3166 };
+const LOADED_MAP_PAGE = `<head><script>ReactNativeWebView.postMessage('{"type":"loaded"}')</script></head>`;
+
+const COLEGIO_CIVIL = { lat: 25.6755, lon: -100.3166 };
 const CERRO_DE_LA_SILLA = { lat: 25.6278, lon: -100.2391 };
 const SALTILLO = { lat: 25.4232, lon: -101.0053 };
 
-function findRoute(index, code: string, namePart = '') {
-  return index.network.routes.find((route) => route.code === code && route.name.includes(namePart));
+function findRoute(index, code: string) {
+  return index.network.routes.find((route) => route.code === code);
 }
 
 function findRouteWithLongestName(index) {
@@ -16,18 +20,9 @@ function findRouteWithLongestName(index) {
 }
 
 /** Reports from the stop at `stopIndex` of the route's first direction, as a new rider. */
-async function createReport(server, index, route, stopIndex: number, details = {}) {
+async function createReport(server, index, route, stopIndex: number, ...details) {
   const { lat, lon } = index.getDirectionStops(route.directions[0])[stopIndex];
-  const { api } = await server.registerRider();
-  await api.createReport({
-    id: crypto.randomUUID(),
-    routeId: route.id,
-    directionId: 0,
-    type: 'saw_pass',
-    lat,
-    lon,
-    ...details,
-  });
+  await reportAt(server, { routeId: route.id, directionId: 0, lat, lon }, ...details);
 }
 
 async function createRiderWithFavourites(server, routes) {
@@ -37,7 +32,7 @@ async function createRiderWithFavourites(server, routes) {
 }
 
 function createRecentRoutesStorage(index) {
-  const recentRouteIds = [findRoute(index, '39', 'Tec').id, findRoute(index, 'L2').id];
+  const recentRouteIds = [findBus39(index).id, findRoute(index, 'L2').id];
   return { 'selection.v1': JSON.stringify({ routeId: null, directionId: null, recentRouteIds }) };
 }
 
@@ -47,7 +42,7 @@ const pressButton = (page, name: string) =>
 
 // These screens cover the map, and software WebGL would slow every capture.
 test.beforeEach(({ page }) =>
-  page.route('**/map.html', (request) => request.fulfill({ body: '' })),
+  page.route('**/map.html', (request) => request.fulfill({ body: LOADED_MAP_PAGE })),
 );
 
 test('route search', async ({ page, launchApp, index, capture, t }) => {
@@ -71,12 +66,12 @@ test('route search', async ({ page, launchApp, index, capture, t }) => {
 });
 
 test('nearby routes', async ({ page, launchApp, server, index, capture, t }) => {
-  const routes = findNearbyRoutes(index, DOWNTOWN).map(({ route }) => route);
+  const routes = findNearbyRoutes(index, COLEGIO_CIVIL).map(({ route }) => route);
   for (const route of [routes[4], routes[2], findRoute(index, 'L2'), routes[0]]) {
     await createReport(server, index, route, 4);
     await server.advanceClock(70);
   }
-  await launchApp({ position: DOWNTOWN });
+  await launchApp({ position: COLEGIO_CIVIL });
   await openTab(page, t('common.tabs.Nearby'));
   await capture('nearby');
 
@@ -125,7 +120,7 @@ test('route detail', async ({ page, launchApp, server, index, capture, t }) => {
   await server.advanceClock(200);
   await createReport(server, index, metro, 0);
   await server.advanceClock(70);
-  await createReport(server, index, metro, 2, { type: 'boarded', crowding: 'medium' });
+  await createReport(server, index, metro, 2, 'boarded', 'medium');
   const { lat, lon } = index.getDirectionStops(metro.directions[0])[6];
   await launchApp({
     rider: await createRiderWithFavourites(server, [metro, longRoute]),
@@ -155,7 +150,7 @@ test('route detail', async ({ page, launchApp, server, index, capture, t }) => {
 
 test('favourites', async ({ page, launchApp, server, index, capture, t }) => {
   const routes = [
-    findRoute(index, '39', 'Tec'),
+    findBus39(index),
     findRoute(index, 'L1'),
     findRoute(index, 'Ecovía'),
     findRouteWithLongestName(index),

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,10 +29,24 @@ export function FavouriteRow({ route, distanceM, activity, isEditing }: Favourit
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { removeFavourite } = useFavouriteActions();
+  const isSwipingRef = useRef(false);
   const removeRoute = () => removeFavourite(route.id);
   const mode = t(`common.mode.${route.mode}`);
+
+  function openRouteDetail(): void {
+    // The release that ends a swipe is not a tap.
+    if (!isSwipingRef.current) navigation.navigate('RouteDetail', { routeId: route.id });
+  }
+
   return (
-    <RemovableRow label={getRouteLabel(route)} hasRemoveButton={isEditing} onRemove={removeRoute}>
+    <RemovableRow
+      onSwipingChange={(isSwiping) => {
+        isSwipingRef.current = isSwiping;
+      }}
+      label={getRouteLabel(route)}
+      hasRemoveButton={isEditing}
+      onRemove={removeRoute}
+    >
       <RouteRow
         route={route}
         detail={
@@ -42,7 +57,7 @@ export function FavouriteRow({ route, distanceM, activity, isEditing }: Favourit
         trailing={isEditing ? undefined : <ActivityAge routeId={route.id} activity={activity} />}
         accessibilityActions={[{ name: 'remove', label: t('favourites.remove') }]}
         onAccessibilityAction={removeRoute}
-        onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
+        onPress={openRouteDetail}
       />
     </RemovableRow>
   );

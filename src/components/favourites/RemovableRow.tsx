@@ -17,11 +17,18 @@ interface RemovableRowProps {
   /** Shows a remove button, the alternative to swiping. */
   hasRemoveButton: boolean;
   onRemove: () => void;
+  onSwipingChange?: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
 /** A row that a swipe to the left removes. */
-export function RemovableRow({ label, hasRemoveButton, onRemove, children }: RemovableRowProps) {
+export function RemovableRow({
+  label,
+  hasRemoveButton,
+  onRemove,
+  onSwipingChange,
+  children,
+}: RemovableRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -29,6 +36,8 @@ export function RemovableRow({ label, hasRemoveButton, onRemove, children }: Rem
     <Swipeable
       rightThreshold={REMOVAL_SWIPE_DISTANCE}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwipingChange?.(true)}
+      onSwipeableClose={() => onSwipingChange?.(false)}
       onSwipeableOpen={onRemove}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (

@@ -1,8 +1,8 @@
 export const routeDetail = {
-  stopCount_one: '{{count}} stop',
-  stopCount_other: '{{count}} stops',
-  stationCount_one: '{{count}} station',
-  stationCount_other: '{{count}} stations',
+  stopCount_one: '{{count}}\u00a0stop',
+  stopCount_other: '{{count}}\u00a0stops',
+  stationCount_one: '{{count}}\u00a0station',
+  stationCount_other: '{{count}}\u00a0stations',
   yourStop: 'Your stop',
   yourStation: 'Your station',
   estimate: 'about {{range}}',

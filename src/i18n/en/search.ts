@@ -1,7 +1,7 @@
 export const search = {
   list: 'Search results',
   label: 'Search routes',
-  placeholder: 'Route number or name',
+  placeholder: 'Number or name',
   clear: 'Clear search',
   section: {
     recent: 'Recent',

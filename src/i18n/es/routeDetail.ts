@@ -1,8 +1,8 @@
 export const routeDetail = {
-  stopCount_one: '{{count}} parada',
-  stopCount_other: '{{count}} paradas',
-  stationCount_one: '{{count}} estación',
-  stationCount_other: '{{count}} estaciones',
+  stopCount_one: '{{count}}\u00a0parada',
+  stopCount_other: '{{count}}\u00a0paradas',
+  stationCount_one: '{{count}}\u00a0estación',
+  stationCount_other: '{{count}}\u00a0estaciones',
   yourStop: 'Tu parada',
   yourStation: 'Tu estación',
   estimate: '{{range}} aprox.',

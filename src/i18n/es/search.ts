@@ -1,7 +1,7 @@
 export const search = {
   list: 'Resultados de la búsqueda',
   label: 'Buscar ruta',
-  placeholder: 'Número o nombre de la ruta',
+  placeholder: 'Número o nombre',
   clear: 'Borrar búsqueda',
   section: {
     recent: 'Recientes',
