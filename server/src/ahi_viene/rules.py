@@ -57,7 +57,6 @@ PUBLISHED_RULES = {
     "passwordMaxLength": PASSWORD_MAX_LENGTH,
     "deletionDays": DELETION_DAYS,
     "premiumGraceDays": PREMIUM_GRACE_DAYS,
-    "levelBasePoints": LEVEL_BASE_POINTS,
     "markerMaxOffsetM": MARKER_MAX_OFFSET_M,
     "typicalSpeedMps": TYPICAL_SPEED_MPS,
 }

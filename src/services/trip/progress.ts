@@ -1,10 +1,11 @@
+import { RULES } from '../../constants/rules.generated';
 import type { Position } from '../../models/location';
 import type { Shape, ShapeProjection } from '../../models/shape';
 import type { TripProgress } from '../../models/trip';
 import { projectOntoShape } from '../geometry/projection';
 
 /** A position farther than this from the shape does not move the rider along it. */
-const MAX_OFFSET_M = 75;
+const MAX_OFFSET_M = RULES.markerMaxOffsetM;
 const MAX_SPEED_MPS = 30;
 const MIN_MOVEMENT_M = 100;
 /** Two matches are separate passes along one street when they are this far apart on the shape. */
