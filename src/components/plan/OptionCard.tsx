@@ -71,6 +71,7 @@ export function OptionCard({ option, isShown, hasRouteNames, onPress }: OptionCa
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const fareVariant = isCompact ? 'subheading' : 'heading';
   const { fare, legs } = option;
   const doesPaymentVary =
     fare.paymentMethods.length === 0 && fare.legs.some((leg) => leg.paymentMethods.length > 0);
@@ -78,11 +79,13 @@ export function OptionCard({ option, isShown, hasRouteNames, onPress }: OptionCa
   return (
     <Touchable onPress={() => onPress()} style={[styles.card, isShown && styles.shownCard]}>
       <View style={styles.header}>
-        <AppText variant="subheading">{formatTravelTime(t, option.durationSeconds)}</AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.grow}>
-          {!isCompact && formatTransferCount(t, option)}
+        <AppText variant={isCompact ? 'bodyStrong' : 'subheading'}>
+          {formatTravelTime(t, option.durationSeconds)}
         </AppText>
-        <AppText variant={fare.totalCentavos === null ? 'detailStrong' : 'heading'}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.grow}>
+          {formatTransferCount(t, option)}
+        </AppText>
+        <AppText variant={fare.totalCentavos === null ? 'detailStrong' : fareVariant}>
           {formatFare(t, fare.totalCentavos)}
         </AppText>
       </View>
@@ -120,7 +123,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
   },
   shownCard: { borderColor: colors.accent },
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   grow: { flex: 1 },
   discount: { marginTop: -7, textAlign: 'right' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },

@@ -55,10 +55,12 @@ interface FinalRide {
   board: StopVisit;
   alighting: Alighting;
   seconds: number;
+  /** Another final ride from the same stop. A linked list allocates far less than an array a stop. */
+  next: FinalRide | undefined;
 }
 
 /** Sparse, indexed by `StopNode.index`. */
-type FinalRidesByNode = (FinalRide[] | undefined)[];
+type FinalRidesByNode = (FinalRide | undefined)[];
 
 /** Transfer walks by `StopNode.index`, filled as searches reach each stop. */
 const getTransferCache = memoizeByObject(
@@ -92,7 +94,8 @@ function findFinalRides(graph: StopGraph, destination: LatLon): FinalRidesByNode
   const finalRides: FinalRidesByNode = new Array(graph.nodes.length);
   alightingsByPattern.forEach((alightings, pattern) => {
     sweepPattern(pattern, alightings, -1, (board, alighting, seconds) => {
-      (finalRides[board.node.index] ??= []).push({ board, alighting, seconds });
+      const nodeIndex = board.node.index;
+      finalRides[nodeIndex] = { board, alighting, seconds, next: finalRides[nodeIndex] };
     });
   });
   return finalRides;
@@ -102,12 +105,16 @@ function createSlots<Endpoint>(pattern: StopPattern): Endpoint[] {
   return new Array<Endpoint>(pattern.visits.length);
 }
 
-/** Adds one ride to each trip, on `allowedPatterns` when given, ending at every later stop. */
+/**
+ * Adds one ride to each trip, on `allowedPatterns` when given, and calls `onTrip` for every stop
+ * where it can end. There are thousands, so the caller decides whether to keep them.
+ */
 function extendTrips(
   graph: StopGraph,
   trips: PartialTrip[],
+  onTrip: (trip: PartialTrip) => void,
   allowedPatterns?: Set<StopPattern>,
-): PartialTrip[] {
+): void {
   const boardingsBySequence = new Map<number, Map<StopPattern, Boarding[]>>();
   for (const { lastRide, seconds: tripSeconds, sequenceKey, walks } of trips) {
     const boardingsByPattern = getOrInsert(boardingsBySequence, sequenceKey, () => new Map());
@@ -125,46 +132,39 @@ function extendTrips(
   }
 
   const findTransfers = createTransferFinder(graph);
-  const extendedTrips: PartialTrip[] = [];
   boardingsBySequence.forEach((boardingsByPattern, previousKey) => {
     boardingsByPattern.forEach((boardings, pattern) => {
       const sequenceKey = appendRoute(graph, previousKey, pattern);
       sweepPattern(pattern, boardings, 1, (alight, { previous, walkM, visit }, seconds) => {
         const lastRide = { previous, walkM, board: visit, alight };
-        extendedTrips.push({ lastRide, seconds, sequenceKey, walks: findTransfers(alight.node) });
+        onTrip({ lastRide, seconds, sequenceKey, walks: findTransfers(alight.node) });
       });
     });
   });
-  return extendedTrips;
 }
 
 function appendRoute(graph: StopGraph, sequenceKey: number, pattern: StopPattern): number {
   return sequenceKey * (graph.routeCount + 1) + pattern.routeIndex + 1;
 }
 
-/** Ends each trip with a final ride, and keeps the fastest result for each route sequence. */
-function completeTrips(
+/** Ends `trip` with each final ride, and keeps the fastest result for each route sequence. */
+function completeTrip(
   graph: StopGraph,
-  trips: PartialTrip[],
-  finalRidesByNode: FinalRidesByNode,
-): Candidate[] {
-  const candidatesBySequence = new Map<number, Candidate>();
-  for (const { lastRide: previous, seconds: tripSeconds, sequenceKey, walks } of trips) {
-    for (const walk of walks) {
-      const finalRides = finalRidesByNode[walk.node.index];
-      if (!finalRides) continue;
-      const walkM = walk.distanceM;
-      const boardingSeconds = tripSeconds + walkM / WALKING_SPEED_MPS;
-      for (const { board, alighting, seconds: finalSeconds } of finalRides) {
-        const key = appendRoute(graph, sequenceKey, board.pattern);
-        const seconds = boardingSeconds + finalSeconds;
-        if (seconds >= (candidatesBySequence.get(key)?.seconds ?? Infinity)) continue;
-        const lastRide = { previous, walkM, board, alight: alighting.visit };
-        candidatesBySequence.set(key, { lastRide, finalWalkM: alighting.walkM, seconds });
-      }
+  { lastRide: previous, seconds: tripSeconds, sequenceKey, walks }: PartialTrip,
+  finalRides: FinalRidesByNode,
+  candidatesBySequence: Map<number, Candidate>,
+): void {
+  for (const walk of walks) {
+    for (let ride = finalRides[walk.node.index]; ride; ride = ride.next) {
+      const { board, alighting } = ride;
+      const key = appendRoute(graph, sequenceKey, board.pattern);
+      const seconds = tripSeconds + walk.distanceM / WALKING_SPEED_MPS + ride.seconds;
+      const fastest = candidatesBySequence.get(key);
+      if (fastest && fastest.seconds <= seconds) continue;
+      const lastRide = { previous, walkM: walk.distanceM, board, alight: alighting.visit };
+      candidatesBySequence.set(key, { lastRide, finalWalkM: alighting.walkM, seconds });
     }
   }
-  return Array.from(candidatesBySequence.values());
 }
 
 /** Returns the patterns that stop within a transfer walk of a final ride. */
@@ -194,17 +194,18 @@ export function findCandidates(
   const graph = getStopGraph(network);
   const finalRides = findFinalRides(graph, destination);
   const walks = findNodesWithin(graph, origin, MAX_WALK_M);
-  const startTrips = [{ lastRide: null, seconds: 0, sequenceKey: 0, walks }];
+  const startTrip = { lastRide: null, seconds: 0, sequenceKey: 0, walks };
+  const candidates = new Map<number, Candidate>();
+  const complete = (trip: PartialTrip) => completeTrip(graph, trip, finalRides, candidates);
 
-  const directCandidates = completeTrips(graph, startTrips, finalRides);
-  if (directCandidates.length > 0) return directCandidates;
-
-  const oneRideTrips = extendTrips(graph, startTrips);
-  const transferCandidates = completeTrips(graph, oneRideTrips, finalRides);
-  if (transferCandidates.length > 0 || maxTransfers === 1) return transferCandidates;
-
-  const twoRideTrips = extendTrips(graph, oneRideTrips, findFeederPatterns(graph, finalRides));
-  return completeTrips(graph, twoRideTrips, finalRides);
+  complete(startTrip);
+  if (candidates.size === 0) extendTrips(graph, [startTrip], complete);
+  if (candidates.size === 0 && maxTransfers === 2) {
+    const oneRideTrips: PartialTrip[] = [];
+    extendTrips(graph, [startTrip], (trip) => oneRideTrips.push(trip));
+    extendTrips(graph, oneRideTrips, complete, findFeederPatterns(graph, finalRides));
+  }
+  return Array.from(candidates.values());
 }
 
 /** Returns the rides of `candidate` in travel order. */
