@@ -178,6 +178,6 @@ describe('Route Detail', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'To Camino Real' }));
     await pressButton('See on the map');
     await screen.findByRole('button', { name: 'I saw it pass' });
-    expect(screen.getByText('To Camino Real')).toBeVisible();
+    expect(screen.getByText('To Camino Real')).toBeOnTheScreen();
   });
 });

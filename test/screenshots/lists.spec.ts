@@ -1,6 +1,6 @@
 import { findNearbyRoutes } from '../../src/services/nearby/findNearbyRoutes';
 import { reportAt } from '../support/contributions';
-import { findBus39 } from '../support/screenshotRoutes';
+import { findBus39 } from '../support/cityRoutes';
 import { expect, test } from '../support/screenshotTest';
 
 const LOADED_MAP_PAGE = `<head><script>ReactNativeWebView.postMessage('{"type":"loaded"}')</script></head>`;

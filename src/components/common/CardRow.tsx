@@ -1,9 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radii } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Divider } from './Card';
+
+/** The layout of a row with a leading badge or icon. */
+export const cardRowLayout = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.inset,
+  minHeight: 60,
+  paddingHorizontal: spacing.md,
+  paddingVertical: 10,
+} as const;
 
 interface CardRowProps {
   isFirst: boolean;

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
+import { radii } from '../../constants/theme';
 import type { LatestActivityState } from '../../hooks/useActivity';
 import { useFavouriteActions } from '../../hooks/useFavourites';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -12,6 +12,7 @@ import type { SavedRoute } from '../../models/favourites';
 import { getRouteLabel } from '../../services/favourites/favourites';
 import { formatDistance } from '../../utils/format';
 import { AppText } from '../common/AppText';
+import { cardRowLayout } from '../common/CardRow';
 import { Icon } from '../common/Icon';
 import { ActivityAge } from '../route/ActivityAge';
 import { RouteRow } from '../route/RouteRow';
@@ -92,14 +93,7 @@ export function RetiredFavouriteRow({ savedRoute }: { savedRoute: SavedRoute }) 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  retiredRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.inset,
-    minHeight: 60,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-  },
+  retiredRow: cardRowLayout,
   retiredBadge: {
     width: 44,
     height: 30,

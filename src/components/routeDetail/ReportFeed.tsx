@@ -14,6 +14,7 @@ import { formatAge } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card, Divider, SectionTitle } from '../common/Card';
+import { cardRowLayout } from '../common/CardRow';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
@@ -120,14 +121,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   // The touch target overlaps the gaps around the title, so that the row keeps its height.
   expander: { marginTop: -spacing.xs, marginBottom: -spacing.inset, paddingHorizontal: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.inset,
-    minHeight: 60,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-  },
+  row: cardRowLayout,
   icon: {
     width: 36,
     height: 36,
