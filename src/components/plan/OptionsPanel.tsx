@@ -127,6 +127,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.inset,
     paddingHorizontal: spacing.sm,
+    backgroundColor: colors.surface,
   },
   link: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -14 },
   footnote: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },

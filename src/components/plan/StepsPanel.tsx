@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { PlanOption } from '../../models/plan';
@@ -98,7 +98,13 @@ export function StepsPanel({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  section: { gap: 10, paddingHorizontal: spacing.md, paddingBottom: spacing.inset },
+  section: {
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.inset,
+    borderRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
