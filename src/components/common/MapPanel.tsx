@@ -132,7 +132,7 @@ export function MapPanel({
           >
             <BottomSheetScrollView
               ref={scrollRef}
-              style={styles.content}
+
               showsVerticalScrollIndicator={false}
             >
               <View onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}>
@@ -163,7 +163,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },
-  content: { backgroundColor: colors.surface },
   shadow: {
     position: 'absolute',
     left: 0,
