@@ -1,5 +1,5 @@
 import { locateBeforeRider, reportAt, shareTripAt } from '../support/contributions';
-import { DOWNTOWN, findBus39, findMetroLine1 } from '../support/screenshotRoutes';
+import { DOWNTOWN, findBus39, findMetroLine1 } from '../support/cityRoutes';
 import { expect, test } from '../support/screenshotTest';
 
 const Y_GRIEGA = { lat: 25.6835, lon: -100.2795 };

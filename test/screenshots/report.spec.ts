@@ -1,5 +1,5 @@
 import { PASSWORD } from '../support/devServer';
-import { DOWNTOWN, findBus39 } from '../support/screenshotRoutes';
+import { DOWNTOWN, findBus39 } from '../support/cityRoutes';
 import { expect, test } from '../support/screenshotTest';
 
 test('a guest registers and reports', async ({ page, launchApp, index, t, capture }) => {
