@@ -15,6 +15,9 @@ export const cardRowLayout = {
   paddingVertical: 10,
 } as const;
 
+/** How far past the screen a list renders. Each row costs time on opening and at every keystroke. */
+export const LIST_DRAW_DISTANCE = 120;
+
 interface CardRowProps {
   isFirst: boolean;
   isLast: boolean;

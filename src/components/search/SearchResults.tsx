@@ -11,7 +11,7 @@ import { useSearchItems, type SearchItem } from '../../hooks/useSearchItems';
 import type { TransitMode } from '../../models/api';
 import { searchRoutes } from '../../services/search/searchRoutes';
 import { SectionTitle } from '../common/Card';
-import { CardRow } from '../common/CardRow';
+import { CardRow, LIST_DRAW_DISTANCE } from '../common/CardRow';
 import { EmptyState } from '../common/EmptyState';
 import { SearchResultRow } from './SearchResultRow';
 
@@ -77,6 +77,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
       aria-label={t('search.list')}
       data={items}
       renderItem={renderItem}
+      drawDistance={LIST_DRAW_DISTANCE}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
