@@ -55,7 +55,7 @@ export function FavouriteRow({ route, distanceM, activity, isEditing }: Favourit
             ? mode
             : `${mode} · ${t('map.distanceAway', { distance: formatDistance(distanceM) })}`
         }
-        trailing={isEditing ? undefined : <ActivityAge routeId={route.id} activity={activity} />}
+        status={isEditing ? undefined : <ActivityAge routeId={route.id} activity={activity} />}
         accessibilityActions={[{ name: 'remove', label: t('favourites.remove') }]}
         onAccessibilityAction={removeRoute}
         onPress={openRouteDetail}

@@ -56,7 +56,7 @@ export function HomePanel({
         <RouteRow
           route={route}
           detail={`${t(`common.mode.${route.mode}`)} · ${whereabouts}`}
-          trailing={<ActivityAge routeId={route.id} activity={activity} />}
+          status={<ActivityAge routeId={route.id} activity={activity} />}
           onPress={() => selectRoute(route.id)}
         />
       </Fragment>

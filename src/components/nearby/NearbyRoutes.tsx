@@ -21,7 +21,7 @@ import {
 } from '../../services/nearby/findNearbyRoutes';
 import { formatInteger } from '../../utils/format';
 import { Button } from '../common/Button';
-import { CardRow } from '../common/CardRow';
+import { CardRow, LIST_DRAW_DISTANCE } from '../common/CardRow';
 import { Notice } from '../common/Notice';
 import { TabScreen } from '../layout/TabScreen';
 import { ActivityErrorNotice } from '../route/ActivityErrorNotice';
@@ -104,6 +104,7 @@ export function NearbyRoutes({ position }: { position: LatLon }) {
           aria-label={t('nearby.list')}
           data={routes}
           renderItem={renderItem}
+          drawDistance={LIST_DRAW_DISTANCE}
           keyExtractor={({ route }) => route.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}

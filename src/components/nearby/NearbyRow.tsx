@@ -22,7 +22,6 @@ export function NearbyRow({ nearbyRoute, activity, isApproximate }: NearbyRowPro
     <RouteRow
       route={route}
       detail={`${t(`common.mode.${route.mode}`)} · ${nearestStop.name}`}
-
       onPress={() =>
         navigation.navigate('RouteDetail', {
           routeId: route.id,
@@ -30,11 +29,9 @@ export function NearbyRow({ nearbyRoute, activity, isApproximate }: NearbyRowPro
         })
       }
       trailing={
-        <>
-          <AppText variant="bodyStrong">{`${isApproximate ? '~' : ''}${formatDistance(distanceM)}`}</AppText>
-          <ActivityAge routeId={route.id} activity={activity} />
-        </>
+        <AppText variant="bodyStrong">{`${isApproximate ? '~' : ''}${formatDistance(distanceM)}`}</AppText>
       }
+      status={<ActivityAge routeId={route.id} activity={activity} />}
     />
   );
 }
