@@ -43,8 +43,8 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
-      // `npm run build:assets` writes these files.
-      'import/no-unresolved': ['error', { ignore: ['/assets/generated/'] }],
+      // `npm run build:assets` writes the first; `npm run benchmark:app` installs the second.
+      'import/no-unresolved': ['error', { ignore: ['/assets/generated/', '^minotor'] }],
       // The type checker covers these, in a fraction of the time.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
@@ -53,7 +53,13 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
   },
   {
     files: ['test/**', '**/*.config.js'],

@@ -6,7 +6,7 @@ import { showToast } from '../stores/toastStore';
 import { useAdapters } from './useAdapters';
 import type { RouteSelection, RouteView } from './useRouteView';
 
-export const ALERT_STOP_COUNT = 3;
+const ALERT_STOP_COUNT = 3;
 
 function getAlertTarget({ route, direction }: RouteSelection): string {
   return `${direction.directionId}:${route.id}`;

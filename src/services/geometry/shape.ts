@@ -22,7 +22,7 @@ export function decodeShape(polyline: string): Shape {
 }
 
 /** Returns the index of the start point of the segment that contains `distanceAlongM`. */
-export function findSegmentIndex({ points }: Shape, distanceAlongM: number): number {
+function findSegmentIndex({ points }: Shape, distanceAlongM: number): number {
   let low = 0;
   let high = points.length - 2;
   while (low < high) {
