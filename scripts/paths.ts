@@ -31,7 +31,7 @@ export function resolveCityDirectory(): string {
 export function getServerExecutable(name: 'python' | 'ahi-viene'): string {
   const executablePath = path.join(SERVER_DIRECTORY, '.venv/bin', name);
   if (!existsSync(executablePath)) {
-    throw new ScriptError(`The server's packages are missing. Run "poetry -C server install".`);
+    throw new ScriptError(`The server's packages are missing. Run "poetry -P server install".`);
   }
   return executablePath;
 }
