@@ -239,6 +239,17 @@ describe('markers', () => {
   });
 });
 
+test('a rendering error shows a screen that recovers', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await launchApp(WAITING);
+  await screen.findByText(EMPTY_MESSAGE);
+  jest.spyOn(app.services.api, 'getRouteActivity').mockResolvedValue({ serverTime: '' });
+  await app.poll();
+  await screen.findByText('Something went wrong');
+  await pressButton('Try again');
+  expect(await screen.findByText('Find your route')).toBeOnTheScreen();
+});
+
 describe('a failing connection', () => {
   test('a failed first poll is an error, not an empty route', async () => {
     await launchApp({ ...WAITING, network: 'serverError' });

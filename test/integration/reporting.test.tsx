@@ -2,9 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { NetworkError } from '../../src/services/api/errors';
+import { createCatalogueIndex } from '../../src/services/catalogue/catalogueIndex';
 import { SAMPLE_POINTS } from '../fixtures/samplePoints';
+import { findOneWayStop } from '../support/contributions';
 import { PASSWORD } from '../support/devServer';
-import { launchApp, pressButton, server } from '../support/screenTest';
+import { catalogue, launchApp, pressButton, server } from '../support/screenTest';
 
 const WAITING = { routeId: 'bus-39', directionId: 0, position: SAMPLE_POINTS.nearBus39 } as const;
 
@@ -116,6 +118,16 @@ describe('an accepted report', () => {
     await launchSignedIn();
     await sendReport();
     expect(await screen.findByText('Have a good ride!')).toBeOnTheScreen();
+  });
+
+  test('a wrong direction offers the other, which is then accepted', async () => {
+    const { routeId, position, directions } = findOneWayStop(createCatalogueIndex(catalogue));
+    await launchSignedIn({ routeId, position });
+    await pressButton('I boarded');
+    fireEvent.press(await screen.findByRole('radio', { name: `To ${directions[1].headsign}` }));
+    await pressButton('Send report');
+    await pressButton(`Send towards ${directions[0].headsign}`);
+    expect(await screen.findByText('+10 points')).toBeOnTheScreen();
   });
 
   test('trying again after a lost answer counts once', async () => {

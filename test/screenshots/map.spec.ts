@@ -82,3 +82,22 @@ test('without a location', async ({ page, launchApp, server, index, capture }) =
   await page.getByRole('button', { name: line.name }).click();
   await capture('map-no-location');
 });
+
+test('the map cannot be drawn, then the app crashes', async ({
+  page,
+  launchApp,
+  index,
+  t,
+  capture,
+}) => {
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await launchApp({ routeId: findBus39(index).id, position: DOWNTOWN });
+  await expect(page.getByText(t('transitMap.failedTitle'))).toBeVisible();
+  await capture('map-no-webgl');
+
+  await page.route('**/reports?*', (route) =>
+    route.fulfill({ json: {}, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await expect(page.getByText(t('common.crashTitle'))).toBeVisible();
+  await capture('crash');
+});

@@ -1,3 +1,4 @@
+import { findOneWayStop } from '../support/contributions';
 import { PASSWORD } from '../support/devServer';
 import { DOWNTOWN, findBus39 } from '../support/cityRoutes';
 import { expect, test } from '../support/screenshotTest';
@@ -58,4 +59,15 @@ test('a report is refused', async ({ page, launchApp, server, index, t, capture 
   await page.evaluate(() => fakes.location.setPermission('foreground', 'blocked'));
   await sendReport();
   await capture('report-denied');
+});
+
+test('a report in the wrong direction', async ({ page, launchApp, server, index, t, capture }) => {
+  const { routeId, position } = findOneWayStop(index);
+  await launchApp({ rider: await server.registerRider(), routeId, position });
+  await page.getByRole('button', { name: t('report.type.saw_pass') }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+  await page.getByRole('radio').nth(1).click();
+  await page.getByRole('button', { name: t('report.send') }).click();
+  await expect(page.getByText(t('report.wrongDirection'))).toBeVisible();
+  await capture('report-wrong-direction');
 });

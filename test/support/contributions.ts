@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { RULES } from '../../src/constants/rules.generated';
 import type { Crowding, DirectionId, ReportType } from '../../src/models/api';
 import type { CatalogueIndex } from '../../src/models/catalogue';
 import type { LatLon } from '../../src/models/geo';
+import { projectOntoShape } from '../../src/services/geometry/projection';
 import { getPositionAt } from '../../src/services/geometry/shape';
 import type { DevServer } from './devServer';
 
@@ -41,4 +43,21 @@ export async function reportAt(
 export async function shareTripAt(server: DevServer, point: RoutePoint) {
   const { api } = await server.registerRider();
   return { api, trip: await api.startTrip(point) };
+}
+
+/** Finds a stop of a direction 0 that is beyond the report distance from its direction 1. */
+export function findOneWayStop(index: CatalogueIndex) {
+  for (const { id, directions } of index.network.routes.filter(
+    (route) => route.directions.length === 2,
+  )) {
+    const stop = index
+      .getDirectionStops(directions[0])
+      .find(
+        (point) =>
+          projectOntoShape(index.getShape(directions[1]), point).offsetM >
+          RULES.reportMaxDistanceM + 10,
+      );
+    if (stop) return { routeId: id, position: { lat: stop.lat, lon: stop.lon }, directions };
+  }
+  throw new Error('No route has a one-way stretch');
 }
