@@ -12,6 +12,8 @@ import { postToHost } from '../host';
 import { createElement, setIcon } from './elements';
 
 const GLIDE_DURATION_MS = 3000;
+/** The rider's own position arrives every second or two, so a longer glide would fall behind. */
+const OWN_GLIDE_DURATION_MS = 900;
 
 function getIconUrl({ type, mode }: MapVehicle): string {
   if (type === 'saw_pass') return eye;
@@ -104,9 +106,10 @@ export class VehicleMarker {
     const endM = path[path.length - 1].distanceAlongM;
     const shape = { points: path, lengthM: endM };
     const startM = projectOntoShape(shape, this.position).distanceAlongM;
+    const durationMs = this.vehicle.isOwn ? OWN_GLIDE_DURATION_MS : GLIDE_DURATION_MS;
     const startTimeMs = performance.now();
     const drawFrame = (): void => {
-      const progress = (performance.now() - startTimeMs) / GLIDE_DURATION_MS;
+      const progress = (performance.now() - startTimeMs) / durationMs;
       if (progress < 1) {
         const easedProgress = (1 - Math.cos(progress * Math.PI)) / 2;
         this.moveTo(getPositionAt(shape, startM + (endM - startM) * easedProgress));

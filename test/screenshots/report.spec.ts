@@ -45,6 +45,7 @@ test('a report is refused', async ({ page, launchApp, server, index, t, capture 
     position: { ...DOWNTOWN, lon: -100.305 },
   });
   await page.getByRole('button', { name: t('report.type.saw_pass') }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   await sendReport();
   await capture('report-off-route');
 
