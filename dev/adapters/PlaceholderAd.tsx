@@ -19,7 +19,7 @@ export function PlaceholderAd({ onRemoveAds }: AdSlotProps) {
   if (useIsProductionBanner()) return <PremiumBanner onRemoveAds={onRemoveAds} />;
   return (
     <AdLayout leading={<Pill label={tag} />} onRemoveAds={onRemoveAds}>
-      <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={2}>
         {body}
       </AppText>
     </AdLayout>

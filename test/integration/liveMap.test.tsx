@@ -87,7 +87,7 @@ describe('arrivals', () => {
   test('switching direction shows that direction’s vehicles', async () => {
     await reportAt(server, locate(2, 1));
     await launchApp(WAITING);
-    await screen.findByText('There is 1 going the other way.');
+    await screen.findByText('1 is going the other way.');
     await pressButton(/Switch direction/);
     expect(await screen.findByText('2 stops away')).toBeOnTheScreen();
   });

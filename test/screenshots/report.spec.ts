@@ -30,7 +30,11 @@ test('a guest registers and reports', async ({ page, launchApp, index, t, captur
   await capture('report-sent');
 
   await pressButton(t('map.dismissShareOffer'));
+  await expect(page.getByRole('button', { name: t('report.type.saw_pass') })).toBeInViewport({
+    ratio: 0.99,
+  });
   await pressButton(t('report.type.saw_pass'));
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   await pressButton(t('report.send'));
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   await capture('report-rate-limited');

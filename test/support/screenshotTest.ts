@@ -62,6 +62,8 @@ export const test = browserTest.extend<ScreenshotFixtures>({
 
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
+        // Inactive tabs stay in the page, covered by the active one.
+        .exclude('[aria-hidden="true"]')
         .options({ iframes: false })
         // A keyboard rule for browsers: a phone's screen reader scrolls any list.
         .disableRules(['scrollable-region-focusable'])

@@ -25,6 +25,8 @@ import { Touchable } from './Touchable';
 
 const HANDLE_HEIGHT = 18;
 const BOTTOM_MARGIN = 10;
+/** Time for the sheet to take in new snap points. */
+const RESNAP_DELAY_MS = 80;
 
 export interface MapPanelHandle {
   collapse(): void;
@@ -85,6 +87,16 @@ export function MapPanel({
     if (summaryHeight > 0) onCoveredHeightChange?.(collapsedHeight + BOTTOM_MARGIN);
   }, [collapsedHeight, onCoveredHeightChange, summaryHeight]);
 
+  // The sheet can miss a change of its snap points that comes during an animation.
+  const targetIndexRef = useRef(0);
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => sheetRef.current?.snapToIndex(Math.min(targetIndexRef.current, snapPoints.length - 1)),
+      RESNAP_DELAY_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [areaHeight, snapPoints]);
+
   // The area clips the sheet to round its bottom corners, so its shadow is drawn by a sibling
   // that follows the sheet's position.
   const sheetTop = useSharedValue(10_000);
@@ -128,7 +140,11 @@ export function MapPanel({
             enableOverDrag={false}
             handleComponent={renderHandle}
             snapPoints={snapPoints}
-            onChange={setSnapIndex}
+            onAnimate={(_, toIndex) => (targetIndexRef.current = Math.max(0, toIndex))}
+            onChange={(index) => {
+              targetIndexRef.current = Math.max(0, index);
+              setSnapIndex(index);
+            }}
           >
             <BottomSheetScrollView
               ref={scrollRef}
@@ -149,7 +165,7 @@ export function MapPanel({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   area: {
     flex: 1,
     marginHorizontal: spacing.inset,
@@ -169,7 +185,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     right: 0,
     bottom: 0,
     borderRadius: radii.panel,
-    ...shadows.high,
+    // A shadow cannot be seen on the dark map, so an outline takes its place.
+    ...(isDark ? { boxShadow: `0 0 0 1px ${colors.border}` } : shadows.high),
   },
   clip: { flex: 1, borderRadius: radii.panel, overflow: 'hidden', pointerEvents: 'box-none' },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingVertical: spacing.inset,
     marginTop: -spacing.xs,
     marginBottom: -spacing.inset,
   },

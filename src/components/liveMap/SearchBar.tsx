@@ -63,6 +63,6 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     backgroundColor: colors.surface,
     ...shadows.medium,
   },
-  button: { position: 'absolute', top: '100%', right: spacing.inset, marginTop: spacing.sm },
+  button: { position: 'absolute', top: '100%', left: spacing.inset, marginTop: spacing.sm },
   label: { flex: 1 },
 }));

@@ -116,7 +116,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.xxl + spacing.md,
   },
   text: { textAlign: 'center' },
 }));

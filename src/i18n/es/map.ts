@@ -48,7 +48,7 @@ export const map = {
   yourStop: 'Tu parada: {{stop}}',
   vehicleCount_one: '{{count}} unidad en camino',
   vehicleCount_other: '{{count}} unidades en camino',
-  pickStop: 'Toca tu parada para ver cuánto falta.',
+  pickStop: 'Toca tu parada en el mapa.',
   lastSeen: 'Último aviso {{age}}, por {{stop}}',
   noneIncoming: 'Nadie ha reportado el siguiente',
   lastPassed: 'El último ya pasó; iba {{distance}} adelante.',
