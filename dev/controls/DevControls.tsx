@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../src/components/common/AppText';
 import { Button } from '../../src/components/common/Button';
@@ -29,7 +29,7 @@ export function DevControls({ fakes }: { fakes: Fakes }) {
         <Icon name={isOpen ? 'close' : 'flask'} size={14} color="onInverse" />
       </Touchable>
       {isOpen && (
-        <View style={styles.panel}>
+        <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
           {createDevActions(fakes).map(({ title, actions }) => (
             <View key={title} style={styles.group}>
               <AppText variant="captionStrong" color="textSecondary" style={styles.title}>
@@ -49,7 +49,7 @@ export function DevControls({ fakes }: { fakes: Fakes }) {
           <AppText selectable variant="caption" color="textSecondary">
             Test login: rider@example.com / ahiviene-dev
           </AppText>
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -75,13 +75,13 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   panel: {
     width: 330,
-    gap: spacing.sm,
+    maxHeight: 480,
     marginLeft: spacing.xs,
-    padding: spacing.inset,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     ...shadows.high,
   },
+  content: { gap: spacing.sm, padding: spacing.inset },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   title: { width: '100%' },
 }));

@@ -41,6 +41,14 @@ describe('listArrivals', () => {
     ]);
   });
 
+  test.each([
+    ['saw_pass', 30, 'passed'],
+    ['saw_pass', 31, 'incoming'],
+    ['trip', 30, 'incoming'],
+  ])('a %s observation %i m before the stop is %s', (type, gapM, status) => {
+    expect(listAtStop(2, createVehicle(1000 - gapM, 0, { type }))).toMatchObject([{ status }]);
+  });
+
   test('a vehicle whose estimate has run out may have passed', () => {
     expect(listAtStop(2, createVehicle(700, 240))).toMatchObject([
       { status: 'may_have_passed', stopsAway: 1 },

@@ -22,7 +22,7 @@ export function VehiclePills({
   const { t } = useTranslation();
   const { type, crowding, riderCount, isPremium } = vehicle;
 
-  // Three pills fit on one line only with the short form of the first.
+  // One line fits three pills, with the short form of the first. The marker also has the badge.
   const isBrief = following !== undefined && (crowding !== null || isPremium);
   function describeObservation(): string {
     if (!isLive(vehicle, ageSeconds)) {
@@ -46,7 +46,7 @@ export function VehiclePills({
           label={t(`common.crowding.${crowding}`)}
         />
       )}
-      {isPremium && <PremiumBadge />}
+      {isPremium && !(following && crowding) && <PremiumBadge />}
       {following && (
         <Pill label={t('map.following', { time: formatEstimate(following.estimate) })} />
       )}

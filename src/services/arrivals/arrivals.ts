@@ -35,6 +35,9 @@ export type Arrival =
   | (Observation & { status: 'passed'; distanceM: number })
   | (Observation & { status: 'no_rider_stop' });
 
+/** A report this close before a stop was made at it, about a vehicle that is leaving. */
+const AT_STOP_REPORT_DISTANCE_M = 30;
+
 const STATUS_ORDER: Arrival['status'][] = ['incoming', 'may_have_passed', 'passed'];
 
 function createArrival(vehicle: Vehicle, query: ArrivalQuery): Arrival {
@@ -50,7 +53,9 @@ function createArrival(vehicle: Vehicle, query: ArrivalQuery): Arrival {
   if (riderStopIndex === null) return { ...observation, status: 'no_rider_stop' };
 
   const distanceM = (stopDistancesM[riderStopIndex] ?? 0) - vehicle.distanceAlongM;
-  if (distanceM <= 0) return { ...observation, status: 'passed', distanceM: Math.abs(distanceM) };
+  const passedWithinM = vehicle.type === 'trip' ? 0 : AT_STOP_REPORT_DISTANCE_M;
+  if (distanceM <= passedWithinM)
+    return { ...observation, status: 'passed', distanceM: Math.abs(distanceM) };
 
   const stopsAway = riderStopIndex - findNextStopIndex(stopDistancesM, vehicle.distanceAlongM) + 1;
   const approach = { ...observation, stopsAway, distanceM };
