@@ -59,6 +59,9 @@ export async function launchApp(options: LaunchOptions = {}) {
   };
   const services = createServices(adapters);
   runningServices = services;
+  // A query that settles after its test would otherwise leave a garbage collection timer behind.
+  const { queries, mutations } = services.queryClient.getDefaultOptions();
+  services.queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations });
 
   render(
     <>
