@@ -8,17 +8,16 @@ import { chooseRiderStop } from '../stores/riderStopStore';
 import { useSelectionStore } from '../stores/selectionStore';
 import { showToast } from '../stores/toastStore';
 import { useServices } from './useServices';
-import { useClearSession } from './useSignOut';
+import { useEndSession } from './useSignOut';
 
 /** Clears the device only after the server has disabled the account of the given user id. */
 export function useDeleteAccount(): UseMutationResult<void, Error, string> {
   const { t } = useTranslation();
   const { api } = useServices();
-  const clearSession = useClearSession();
+  const endSession = useEndSession();
   return useMutation({
     async mutationFn(userId) {
-      await api.requestDeletion();
-      await clearSession();
+      await endSession(api.requestDeletion);
       removeUserFavourites(userId);
       clearRecentPoints();
       chooseRiderStop(null);

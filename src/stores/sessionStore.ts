@@ -32,18 +32,23 @@ interface SignInState {
   pendingAction: (() => void) | null;
   /** True from a rejected token until the sign-in screen has been opened for it. */
   isSessionExpired: boolean;
+  /** True while the rider's own sign-out or deletion is revoking the token. */
+  isEndingSession: boolean;
 }
 
 export const useSignInStore = createMemoryStore<SignInState>({
   pendingAction: null,
   isSessionExpired: false,
+  isEndingSession: false,
 });
 
 export function setPendingAction(pendingAction: (() => void) | null): void {
   useSignInStore.setState({ pendingAction });
 }
 
+/** Ignores the 401s of requests that were in flight while the rider ended the session. */
 export function expireSession(): void {
+  if (useSignInStore.getState().isEndingSession || !useSessionStore.getState().user) return;
   setSessionUser(null);
   useSignInStore.setState({ isSessionExpired: true });
 }

@@ -6,7 +6,7 @@ import { createCatalogueIndex } from '../../src/services/catalogue/catalogueInde
 import { SAMPLE_POINTS } from '../fixtures/samplePoints';
 import { findOneWayStop } from '../support/contributions';
 import { PASSWORD } from '../support/devServer';
-import { catalogue, launchApp, pressButton, server } from '../support/screenTest';
+import { catalogue, launchApp, openTab, pressButton, server } from '../support/screenTest';
 
 const WAITING = { routeId: 'bus-39', directionId: 0, position: SAMPLE_POINTS.nearBus39 } as const;
 
@@ -78,6 +78,19 @@ describe('signing in', () => {
     expect(await screen.findByRole('heading', { name: 'I boarded' })).toBeOnTheScreen();
     expect((await server.guestApi.getRouteActivity('bus-39')).reports).toEqual([]);
   });
+});
+
+test('a 401 that races a sign-out does not open sign-in', async () => {
+  const { api } = (await launchSignedIn()).app.services;
+  const { logOut } = api;
+  jest.spyOn(api, 'logOut').mockImplementation(async () => {
+    await logOut();
+    await api.getUser();
+  });
+  await openTab('Profile');
+  await pressButton('Sign out');
+  await screen.findByText('Help whoever is waiting');
+  expect(screen.queryAllByText(/Your session has ended/).length).toBe(0);
 });
 
 describe('an accepted report', () => {
